@@ -1,0 +1,22 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+
+import { FONT_FAMILIES } from '@/constants/typography';
+
+const INTERFACE_FONT_ASSETS = {
+  [FONT_FAMILIES.regular]: Inter_400Regular,
+  [FONT_FAMILIES.medium]: Inter_500Medium,
+  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
+  [FONT_FAMILIES.bold]: Inter_700Bold,
+  ...Feather.font,
+};
+
+/** Returns true once loading has settled. After a failure, text uses the system font. */
+export function useInterfaceFonts(): boolean {
+  const [isLoaded, error] = useFonts(INTERFACE_FONT_ASSETS);
+  return isLoaded || error !== null;
+}

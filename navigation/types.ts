@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { PickedPhoto } from '@/services/interfaces';
+
+export type TabParamList = {
+  Home: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** With `pendingPhotos`, the screen imports those instead of opening the system picker. */
+  Picker: { mode: 'single' | 'batch'; pendingPhotos?: PickedPhoto[] };
+  /** With `autoRemove`, the Editor starts segmentation once the draft is open. */
+  Editor: { draftId: string; autoRemove?: boolean };
+  Export: { draftId: string };
+  Batch: undefined;
+  About: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;

@@ -1,0 +1,19 @@
+import { settingsSchema, type Settings } from '@/core/settings';
+
+import type { KeyValueStorage } from './interfaces';
+
+export const SETTINGS_KEY = 'settings';
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** Resolves to the defaults when the stored value is missing or unreadable. */
+export async function readSettings(storage: KeyValueStorage): Promise<Settings> {
+  try {
+    return settingsSchema.parse(JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}
+
+export function writeSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {
+  return storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+}
