@@ -1,0 +1,3 @@
+export const MAX_SOURCE_LONG_EDGE = 4096;
+export const MAX_PHOTO_MEGAPIXELS = 250;
+export const MAX_PHOTO_MEGABYTES = 200;
