@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { IDENTITY_ORIENTATION } from './geometry/orientation';
+
 const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 const percentSchema = z.int().min(0).max(100);
 const signedPercentSchema = z.int().min(-100).max(100);
@@ -63,6 +65,8 @@ const layerSchema = transformSchema.extend({
   color: hexColorSchema.nullable(),
   align: z.enum(['left', 'center', 'right']).nullable(),
   stickerId: z.string().nullable(),
+  /** True for captions and for stickers with lettering, which a flip moves without mirroring. */
+  hasLettering: z.boolean(),
   /** Cancels the mirroring that the doc had when a sticker without lettering was added. */
   isMirrored: z.boolean(),
   outlineColor: hexColorSchema.nullable(),
@@ -76,8 +80,11 @@ const shadowSchema = z.object({
   softness: percentSchema,
 });
 
-/** A `width` of 0 draws no outline. */
-const outlineSchema = z.object({ color: hexColorSchema, width: percentSchema });
+const outlineSchema = z.object({
+  isEnabled: z.boolean(),
+  color: hexColorSchema,
+  width: percentSchema,
+});
 
 const edgeSchema = z.object({ erosion: percentSchema, feather: percentSchema });
 
@@ -116,7 +123,7 @@ export const DEFAULT_DOC: EditDoc = {
     gradientAngle: 0,
     imagePath: null,
     imageTransform: { x: 0, y: 0, scale: 1 },
-    imageOrientation: { rotation: 0, flipH: false, flipV: false },
+    imageOrientation: IDENTITY_ORIENTATION,
     blurStrength: 50,
   },
   crop: null,
@@ -128,6 +135,6 @@ export const DEFAULT_DOC: EditDoc = {
   layers: [],
   subjectTransform: { x: 0.5, y: 0.5, scale: 1, rotation: 0 },
   shadow: { kind: 'none', strength: 50, softness: 50 },
-  outline: { color: '#FFFFFF', width: 0 },
+  outline: { isEnabled: false, color: '#FFFFFF', width: 40 },
   edge: { erosion: 0, feather: 0 },
 };

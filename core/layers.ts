@@ -1,9 +1,10 @@
 'worklet';
 
 import type { EditDoc, Layer } from './editDoc';
-import { isMirrored } from './geometry/orientation';
-import { getRectCenter } from './geometry/rect';
-import { normalizeDegrees } from './geometry/scalar';
+import { reorientLayer } from './geometry/layer';
+import { IDENTITY_ORIENTATION } from './geometry/orientation';
+import { normalizePoint } from './geometry/point';
+import { getRectCenter, getShortEdge } from './geometry/rect';
 import { getCropRect } from './geometry/scene';
 import type { Size } from './geometry/types';
 
@@ -37,18 +38,21 @@ function getFrontZ(doc: EditDoc): number {
   return doc.layers.reduce((frontZ, layer) => Math.max(frontZ, layer.z), -1);
 }
 
-/** Returns a layer without content: centered in the crop, sized to it, unrotated on screen. */
-function createLayer(doc: EditDoc, sourceSize: Size, id: string, type: Layer['type']): Layer {
+function appendLayer(doc: EditDoc, layer: Layer): EditDoc {
+  return { ...doc, layers: [...doc.layers, layer] };
+}
+
+/** Adds a layer that is centered in the crop, sized to it and unrotated on screen. */
+function addLayer(
+  doc: EditDoc,
+  sourceSize: Size,
+  content: Pick<Layer, 'id' | 'type' | 'hasLettering'> & Partial<Layer>,
+): EditDoc {
   const cropRect = getCropRect(doc.crop, sourceSize);
-  const cropCenter = getRectCenter(cropRect);
-  return {
-    id,
-    type,
-    x: cropCenter.x / sourceSize.width,
-    y: cropCenter.y / sourceSize.height,
-    scale:
-      Math.min(cropRect.width, cropRect.height) / Math.min(sourceSize.width, sourceSize.height),
-    rotation: normalizeDegrees(-doc.rotation),
+  const layer: Layer = {
+    ...normalizePoint(getRectCenter(cropRect), sourceSize),
+    scale: getShortEdge(cropRect) / getShortEdge(sourceSize),
+    rotation: 0,
     z: getFrontZ(doc) + 1,
     text: null,
     fontId: null,
@@ -59,27 +63,21 @@ function createLayer(doc: EditDoc, sourceSize: Size, id: string, type: Layer['ty
     outlineColor: null,
     plateColor: null,
     isBehindSubject: false,
+    ...content,
   };
-}
-
-function appendLayer(doc: EditDoc, layer: Layer): EditDoc {
-  return { ...doc, layers: [...doc.layers, layer] };
+  return appendLayer(doc, reorientLayer(layer, IDENTITY_ORIENTATION, doc));
 }
 
 export function addTextLayer(doc: EditDoc, sourceSize: Size, content: TextLayerContent): EditDoc {
-  return appendLayer(doc, { ...createLayer(doc, sourceSize, content.id, 'text'), ...content });
+  return addLayer(doc, sourceSize, { ...content, type: 'text', hasLettering: true });
 }
 
 export function addStickerLayer(
   doc: EditDoc,
   sourceSize: Size,
-  { id, stickerId, hasLettering }: StickerLayerContent,
+  content: StickerLayerContent,
 ): EditDoc {
-  const layer = { ...createLayer(doc, sourceSize, id, 'sticker'), stickerId };
-  if (hasLettering) return appendLayer(doc, layer);
-  // Cancels the current flips. A vertical flip equals a horizontal one rotated by 180 degrees.
-  const rotation = normalizeDegrees(layer.rotation + (doc.flipV ? 180 : 0));
-  return appendLayer(doc, { ...layer, rotation, isMirrored: isMirrored(doc) });
+  return addLayer(doc, sourceSize, { ...content, type: 'sticker' });
 }
 
 export function updateLayer(doc: EditDoc, layerId: string, changes: Partial<Layer>): EditDoc {

@@ -63,7 +63,8 @@ export function composeMatrices(...matrices: Matrix[]): Matrix {
   });
 }
 
-function getDeterminant(matrix: Matrix): number {
+/** Negative when `matrix` mirrors. */
+export function getDeterminant(matrix: Matrix): number {
   return matrix.scaleX * matrix.scaleY - matrix.skewX * matrix.skewY;
 }
 

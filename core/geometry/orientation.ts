@@ -1,9 +1,11 @@
 'worklet';
 
 import type { Orientation } from '../editDoc';
-import { composeMatrices, createRotationMatrix, createScaleMatrix } from './matrix';
+import { composeMatrices, createRotationMatrix, createScaleMatrix, getDeterminant } from './matrix';
 import { normalizeDegrees } from './scalar';
 import type { Matrix, Size } from './types';
+
+export const IDENTITY_ORIENTATION: Orientation = { rotation: 0, flipH: false, flipV: false };
 
 export function isMirrored(orientation: Orientation): boolean {
   return orientation.flipH !== orientation.flipV;
@@ -16,6 +18,14 @@ export function getFlipMatrix(orientation: Orientation): Matrix {
 /** Rotates and then flips about the origin. */
 export function getOrientationMatrix(orientation: Orientation): Matrix {
   return composeMatrices(createRotationMatrix(orientation.rotation), getFlipMatrix(orientation));
+}
+
+/** The inverse of `getOrientationMatrix`. Any mirroring is expressed as `flipV`. */
+export function convertMatrixToOrientation(matrix: Matrix): Orientation {
+  const flipV = getDeterminant(matrix) < 0;
+  if (matrix.scaleX !== 0) return { rotation: matrix.scaleX > 0 ? 0 : 180, flipH: false, flipV };
+  const sine = flipV ? -matrix.skewY : matrix.skewY;
+  return { rotation: sine > 0 ? 90 : 270, flipH: false, flipV };
 }
 
 /** Converts a size between scene space and output space, in either direction. */

@@ -1,5 +1,6 @@
 'worklet';
 
+import { clamp } from './scalar';
 import type { Point, Rect, Size } from './types';
 
 export function createRectFromSize(size: Size): Rect {
@@ -57,6 +58,31 @@ export function intersectRects(first: Rect, second: Rect): Rect | null {
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
+export function getUnionRect(rects: readonly Rect[]): Rect {
+  return getBoundingRect(rects.flatMap((rect) => getRectCorners(rect)));
+}
+
+/** Returns the smallest rect of whole pixels that contains `rect`. */
+export function roundRectOutward(rect: Rect): Rect {
+  const x = Math.floor(rect.x);
+  const y = Math.floor(rect.y);
+  return {
+    x,
+    y,
+    width: Math.ceil(rect.x + rect.width) - x,
+    height: Math.ceil(rect.y + rect.height) - y,
+  };
+}
+
+/** Moves `rect` by the shortest distance that puts it inside a `container` at the origin. */
+export function moveRectInside(rect: Rect, container: Size): Rect {
+  return {
+    ...rect,
+    x: clamp(rect.x, 0, container.width - rect.width),
+    y: clamp(rect.y, 0, container.height - rect.height),
+  };
+}
+
 export function containsPoint(rect: Rect, point: Point): boolean {
   return (
     point.x >= rect.x &&
@@ -68,6 +94,10 @@ export function containsPoint(rect: Rect, point: Point): boolean {
 
 export function getLongEdge(size: Size): number {
   return Math.max(size.width, size.height);
+}
+
+export function getShortEdge(size: Size): number {
+  return Math.min(size.width, size.height);
 }
 
 /** Scales `size` to whole pixels, keeping each side at 1 or more. */

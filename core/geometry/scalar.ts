@@ -16,3 +16,7 @@ export function convertDegreesToRadians(degrees: number): number {
 export function convertRadiansToDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
+
+export function interpolate(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}

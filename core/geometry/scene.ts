@@ -8,18 +8,10 @@ import {
   createTranslationMatrix,
 } from './matrix';
 import { getOrientationMatrix, orientSize } from './orientation';
+import { addPoints, normalizePoint } from './point';
 import { createRectFromSize, getRectCenter } from './rect';
 import { clamp } from './scalar';
-import type { Matrix, Rect, Size } from './types';
-
-/** Width and height of each fixed ratio in lowest terms, as displayed when it is selected. */
-export const CROP_RATIO_SIZES: Record<Exclude<CropRatio, 'free'>, Size> = {
-  '1:1': { width: 1, height: 1 },
-  '4:5': { width: 4, height: 5 },
-  '9:16': { width: 9, height: 16 },
-  '16:9': { width: 16, height: 9 },
-  '3:4': { width: 3, height: 4 },
-};
+import type { Matrix, Point, Rect, Size } from './types';
 
 /** Returns `crop` in whole scene pixels, so an export at Original size never resamples. */
 export function getCropRect(crop: CropSpec | null, sourceSize: Size): Rect {
@@ -66,6 +58,15 @@ export function getTransformMatrix(transform: Transform, sourceSize: Size): Matr
     createRotationMatrix(transform.rotation),
     createTranslationMatrix(transform.x * sourceSize.width, transform.y * sourceSize.height),
   );
+}
+
+/** Moves `transform` by `sceneOffset` pixels. */
+export function translateTransform<Target extends Transform>(
+  transform: Target,
+  sceneOffset: Point,
+  sourceSize: Size,
+): Target {
+  return { ...transform, ...addPoints(transform, normalizePoint(sceneOffset, sourceSize)) };
 }
 
 export function getSourceToSceneMatrix(doc: EditDoc, sourceSize: Size): Matrix {

@@ -1,4 +1,4 @@
-import type { Rect } from '../geometry/types';
+import type { Point } from '../geometry/types';
 
 /** One byte per pixel in row-major order, or the single value of a uniform tile. */
 export type MaskTile = Uint8Array | number;
@@ -17,5 +17,5 @@ export interface MaskStatistics {
   isLowConfidence: boolean;
 }
 
-/** Bounds of the visible cutout in source pixels, or null when it is empty. */
-export type SubjectBounds = Rect | null;
+/** Convex hull of the visible cutout in source pixels, or null when it is empty. */
+export type SubjectBounds = readonly Point[] | null;

@@ -13,7 +13,7 @@ export interface SceneResources {
   catalog: SceneCatalog;
   /** Holds each caption font under its `fontId` as the family name. */
   fontProvider: SkTypefaceFontProvider;
-  shaders: Record<'sharpness' | 'edge' | 'outline' | 'distanceField', SkRuntimeEffect>;
+  sharpnessShader: SkRuntimeEffect;
 }
 
 export interface EffectRequirements {
@@ -21,10 +21,18 @@ export interface EffectRequirements {
   needsInpaintedBackground: boolean;
 }
 
+/** Alpha falls linearly from 1 on the subject to 0 at `range` source pixels away from it. */
+export interface DistanceField {
+  image: SkImage;
+  sourceRect: Rect;
+  range: number;
+}
+
 /** Small images derived from the cutout once per mask change, and only when the doc needs them. */
 export interface EffectImages {
-  /** Distance from the subject inside `sourceRect`, which outlines are drawn from. */
-  distanceField: { image: SkImage; sourceRect: Rect } | null;
+  requirements: EffectRequirements;
+  /** Outlines of every width are drawn from it. */
+  distanceField: DistanceField | null;
   /** The whole source with the subject replaced by its surroundings, for the blur background. */
   inpaintedBackground: SkImage | null;
 }
@@ -47,4 +55,11 @@ export interface Scene {
   doc: EditDoc;
   images: SceneImages;
   resources: SceneResources;
+}
+
+export interface SceneOptions {
+  /** Physical pixels per output pixel, which sets the width of antialiased edges. */
+  pixelScale: number;
+  /** False on the editor canvas, where a native view under the canvas draws the gradient. */
+  includesGradient: boolean;
 }

@@ -1,0 +1,24 @@
+'worklet';
+
+import type { EditDoc } from '@/core/editDoc';
+import type { Composition } from '@/core/framing';
+import { createRectFromSize, getRectCorners } from '@/core/geometry/rect';
+
+import type { SkiaApi } from '../skia';
+import { measureLayers } from './drawLayer';
+import type { SceneImages, SceneResources } from './types';
+
+/** Measures what Fit, Trim and the export presets need. An empty cutout counts as the whole photo. */
+export function measureComposition(
+  skia: SkiaApi,
+  resources: SceneResources,
+  doc: EditDoc,
+  { sourceSize, subjectBounds }: Pick<SceneImages, 'sourceSize' | 'subjectBounds'>,
+): Composition {
+  return {
+    doc,
+    sourceSize,
+    hull: subjectBounds ?? getRectCorners(createRectFromSize(sourceSize)),
+    layerSizes: measureLayers(skia, resources, doc.layers),
+  };
+}

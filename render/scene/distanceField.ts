@@ -1,0 +1,46 @@
+'worklet';
+
+import { computeDistanceField } from '@/core/distanceTransform';
+import { invertMatrix } from '@/core/geometry/matrix';
+import { getBoundingRect, getLongEdge, inflateRect, scaleSize } from '@/core/geometry/rect';
+import { getOutlineWidth } from '@/core/geometry/subject';
+import type { Point } from '@/core/geometry/types';
+
+import type { SubjectImages } from '../cutout/types';
+import {
+  createAlphaImage,
+  drawImageInRect,
+  drawTransformed,
+  getImageToRectMatrix,
+  readAlphaBytes,
+  renderRasterImage,
+} from '../image';
+import type { SkiaApi } from '../skia';
+import type { DistanceField } from './types';
+
+const FIELD_LONG_EDGE = 400;
+
+/** The range exceeds the widest outline by this factor, which leaves room for antialiasing. */
+const RANGE_FACTOR = 1.2;
+
+export function renderDistanceField(
+  skia: SkiaApi,
+  subject: SubjectImages,
+  hull: readonly Point[],
+): DistanceField {
+  const range = RANGE_FACTOR * getOutlineWidth(100, hull);
+  const sourceRect = inflateRect(getBoundingRect(hull), range);
+  const scale = FIELD_LONG_EDGE / getLongEdge(sourceRect);
+  const size = scaleSize(sourceRect, scale);
+
+  const silhouette = renderRasterImage(skia, size, (canvas) => {
+    drawTransformed(canvas, invertMatrix(getImageToRectMatrix(size, sourceRect)), () => {
+      drawImageInRect(canvas, subject.cutout, subject.sourceRect, null);
+    });
+  });
+  const alphaBytes = readAlphaBytes(silhouette);
+  silhouette.dispose();
+
+  const image = createAlphaImage(skia, computeDistanceField(alphaBytes, size, range * scale), size);
+  return { image, sourceRect, range };
+}

@@ -1,0 +1,51 @@
+'worklet';
+
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { createRectFromSize } from '@/core/geometry/rect';
+import { getOutputSize } from '@/core/geometry/scene';
+import type { Size } from '@/core/geometry/types';
+import { sortLayersByDrawOrder } from '@/core/layers';
+
+import { runInDisposalScope } from '../disposal';
+import { drawTransformed, getImageToRectMatrix } from '../image';
+import { ClipOp, type SkiaApi } from '../skia';
+import { drawBackground } from './drawBackground';
+import { drawLayer } from './drawLayer';
+import { drawSubject } from './drawSubject';
+import type { Scene, SceneOptions } from './types';
+
+/** Draws the picture in output space. The canvas, loupe, thumbnails and export all call this. */
+export function drawScene(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  scene: Scene,
+  options: SceneOptions,
+): void {
+  const outputRect = createRectFromSize(getOutputSize(scene.doc, scene.images.sourceSize));
+  const layers = sortLayersByDrawOrder(scene.doc.layers);
+  runInDisposalScope((disposeLater) => {
+    const context = { ...scene, ...options, skia, canvas, disposeLater };
+    canvas.save();
+    canvas.clipRect(outputRect, ClipOp.Intersect, false);
+    drawBackground(context);
+    layers.filter((layer) => layer.isBehindSubject).forEach((layer) => drawLayer(context, layer));
+    drawSubject(context);
+    layers.filter((layer) => !layer.isBehindSubject).forEach((layer) => drawLayer(context, layer));
+    canvas.restore();
+  });
+}
+
+/** Draws the whole output so that it exactly fills `pixelSize`. */
+export function drawSceneAtSize(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  scene: Scene,
+  pixelSize: Size,
+): void {
+  const outputSize = getOutputSize(scene.doc, scene.images.sourceSize);
+  const outputToPixels = getImageToRectMatrix(outputSize, createRectFromSize(pixelSize));
+  drawTransformed(canvas, outputToPixels, () => {
+    drawScene(skia, canvas, scene, { pixelScale: outputToPixels.scaleX, includesGradient: true });
+  });
+}

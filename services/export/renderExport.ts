@@ -1,0 +1,75 @@
+import { createCustomPlan, createPresetPlan } from '@/core/export/plan';
+import type { ExportPlan, ExportTarget } from '@/core/export/types';
+import { createRectFromSize } from '@/core/geometry/rect';
+import { getOutputSize } from '@/core/geometry/scene';
+import { encodeScene } from '@/render/export/encodeScene';
+import { getImageSize } from '@/render/image';
+import { measureComposition } from '@/render/scene/composition';
+import {
+  disposeEffectImages,
+  getRequiredEffects,
+  renderEffectImages,
+} from '@/render/scene/effectImages';
+import type { EffectImages, SceneImages } from '@/render/scene/types';
+
+import type { EditingServices } from '../appServices';
+import type { DraftContent } from '../editor/types';
+import {
+  createSubjectImages,
+  disposeSubjectImages,
+  findSubjectBounds,
+} from '../mask/subjectImages';
+import { runInForeground } from '../foreground';
+
+/** The cutout has this many pixels per output pixel, so the render pass does not soften it. */
+const CUTOUT_OVERSAMPLING = Math.SQRT2;
+
+/** Plans the export of `content`, and returns the plan with the file that Skia encoded. */
+export async function renderExport(
+  services: EditingServices,
+  { doc, source, mask, backgroundImage }: DraftContent,
+  target: ExportTarget,
+): Promise<{ plan: ExportPlan; bytes: Uint8Array }> {
+  const { skia, pixelWorker } = services;
+  const resources = await services.getSceneResources();
+  const sourceSize = getImageSize(source);
+  const subjectBounds = await findSubjectBounds(pixelWorker, { source, mask });
+  const plan =
+    target.kind === 'custom'
+      ? createCustomPlan(doc, sourceSize, target.format, target.maxLongEdge)
+      : createPresetPlan(
+          measureComposition(skia, resources, doc, { sourceSize, subjectBounds }),
+          target.preset,
+        );
+
+  const outputScale = plan.size.width / getOutputSize(plan.doc, sourceSize).width;
+  const scale = Math.min(1, CUTOUT_OVERSAMPLING * outputScale * plan.doc.subjectTransform.scale);
+  const sourceRect = createRectFromSize(sourceSize);
+  const subject = await createSubjectImages(pixelWorker, { source, mask, sourceRect, scale });
+  let effects: EffectImages | undefined;
+  try {
+    effects = await pixelWorker.runTask(
+      renderEffectImages,
+      subject,
+      subjectBounds,
+      getRequiredEffects(plan.doc),
+    );
+    const images: SceneImages = {
+      sourceSize,
+      subject,
+      subjectDetail: null,
+      subjectBounds,
+      effects,
+      backgroundImage,
+      pendingStrokes: [],
+    };
+    const scene = { doc: plan.doc, images, resources };
+    const bytes = await runInForeground(services.appState, () =>
+      pixelWorker.runTask(encodeScene, scene, plan.size, plan.format),
+    );
+    return { plan, bytes };
+  } finally {
+    if (effects !== undefined) disposeEffectImages(effects);
+    disposeSubjectImages(subject);
+  }
+}
