@@ -1,0 +1,21 @@
+import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
+
+import type { SkiaApi } from '@/render/skia';
+
+import type { PixelWorker } from '../interfaces';
+
+export function createPixelWorker(skia: SkiaApi): PixelWorker {
+  // Tasks are synchronous. The event loop would only poll for animation frames while idle.
+  const runtime = createWorkletRuntime({ name: 'pixel-worker', enableEventLoop: false });
+
+  return {
+    runTask(task, ...taskArguments) {
+      return runOnRuntimeAsync(runtime, () => {
+        'worklet';
+        // The worker retains this closure until the JS thread's garbage collector runs. Emptying
+        // its copy of `taskArguments` lets it free the copied buffers before then.
+        return task(skia, ...(taskArguments.splice(0) as typeof taskArguments));
+      });
+    },
+  };
+}
