@@ -19,6 +19,8 @@ const SAVE_FORMATS: Record<ImageFormat, SaveFormat> = {
   jpeg: SaveFormat.JPEG,
 };
 
+let pendingWriteCount = 0;
+
 async function writeImage(
   context: ImageManipulatorContext,
   outputPath: StoragePath,
@@ -26,11 +28,13 @@ async function writeImage(
   quality: number,
 ): Promise<Size> {
   const image = await context.renderAsync();
+  pendingWriteCount += 1;
   try {
     const result = await image.saveAsync({ format: SAVE_FORMATS[format], compress: quality });
     await moveFileFromUri(result.uri, outputPath);
     return { width: result.width, height: result.height };
   } finally {
+    pendingWriteCount -= 1;
     image.release();
   }
 }
@@ -66,6 +70,7 @@ export const photoCodec: PhotoCodec = {
   async clearImageCaches() {
     await Image.clearMemoryCache();
     await Image.clearDiskCache();
-    await fileStorage.deletePath(MANIPULATOR_DIRECTORY);
+    // The directory holds what a crash left behind, but also the result of a pending write.
+    if (pendingWriteCount === 0) await fileStorage.deletePath(MANIPULATOR_DIRECTORY);
   },
 };

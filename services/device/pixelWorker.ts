@@ -5,7 +5,7 @@ import type { SkiaApi } from '@/render/skia';
 import type { PixelWorker } from '../interfaces';
 
 export function createPixelWorker(skia: SkiaApi): PixelWorker {
-  // Tasks are synchronous. The event loop would only poll for animation frames while idle.
+  // Tasks are synchronous, so the runtime needs neither timers nor their thread.
   const runtime = createWorkletRuntime({ name: 'pixel-worker', enableEventLoop: false });
 
   return {
