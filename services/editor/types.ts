@@ -47,6 +47,8 @@ export interface EditorSnapshot {
   /** Failed saves since the last successful one. */
   saveFailureCount: number;
   preview: Preview;
+  /** True while `preview` lacks an edit because rendering failed. The next change retries. */
+  hasPreviewFailed: boolean;
 }
 
 export type SegmentationResult =
@@ -54,7 +56,10 @@ export type SegmentationResult =
   | { status: 'failed' }
   | { status: 'cancelled' };
 
-/** One open draft: its doc, mask, history and autosave. Edits apply in call order. */
+/**
+ * One open draft: its doc, mask, history and autosave. Synchronous edits apply in call order. An
+ * asynchronous edit applies to the draft as it is when the edit finishes.
+ */
 export interface EditorSession {
   getSnapshot(): EditorSnapshot;
   /** Calls `listener` synchronously after each change. Returns a function that removes it. */

@@ -1,0 +1,105 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { StoredState } from '@/core/draft';
+import { deriveState } from '@/core/history/workingDraft';
+import { hasSubject } from '@/core/mask/statistics';
+import type { Mask, MaskStatistics } from '@/core/mask/types';
+
+import type { EditingServices } from '../appServices';
+import { resolveDraftPath } from '../drafts/paths';
+import { decodeMask, measureMask } from '../mask/maskOperations';
+import { ignoreError } from '../tasks';
+import type { DraftContext } from './draftContext';
+import type { EditorSession, SegmentationResult } from './types';
+
+interface Segmentation {
+  png: Uint8Array;
+  mask: Mask;
+  statistics: MaskStatistics;
+}
+
+interface RemovalState {
+  request: { abortController: AbortController; result: Promise<SegmentationResult> } | null;
+  /** A result under the 1% threshold that the user may still accept. */
+  smallSubject: Segmentation | null;
+}
+
+export interface BackgroundRemoval extends Pick<
+  EditorSession,
+  'removeBackground' | 'cancelSegmentation' | 'acceptSmallSubject'
+> {
+  removalStore: StoreApi<RemovalState>;
+}
+
+export function createBackgroundRemoval(
+  { files, pixelWorker, segmenter }: EditingServices,
+  { repository: { draftStore }, applyMask }: DraftContext,
+): BackgroundRemoval {
+  const { id: draftId, sourcePath, sourceSize } = draftStore.getState();
+  const removalStore = createStore<RemovalState>(() => ({ request: null, smallSubject: null }));
+
+  draftStore.subscribe(({ state }) => {
+    if (state !== 'failed' && removalStore.getState().smallSubject !== null) {
+      removalStore.setState({ smallSubject: null });
+    }
+  });
+
+  /** A state change is not an edit: it adds no history entry and keeps `updatedAt`. */
+  function setStoredState(state: StoredState): void {
+    if (draftStore.getState().state !== state) draftStore.setState({ state });
+  }
+
+  function applySegmentation({ mask, png }: Segmentation): void {
+    applyMask(mask, () => Promise.resolve(png));
+  }
+
+  async function segmentSource(signal: AbortSignal): Promise<Segmentation | null> {
+    const maskPath = await segmenter.segment(resolveDraftPath(draftId, sourcePath), signal);
+    try {
+      if (signal.aborted) return null;
+      const png = await files.readBytes(maskPath);
+      const mask = await decodeMask(pixelWorker, png);
+      if (mask.width !== sourceSize.width || mask.height !== sourceSize.height) return null;
+      return { png, mask, statistics: await measureMask(pixelWorker, mask) };
+    } finally {
+      await files.deletePath(maskPath).catch(ignoreError);
+    }
+  }
+
+  async function runRequest(signal: AbortSignal): Promise<SegmentationResult> {
+    const segmentation = await segmentSource(signal).catch(() => null);
+    if (signal.aborted) return { status: 'cancelled' };
+    if (segmentation !== null && hasSubject(segmentation.statistics)) {
+      applySegmentation(segmentation);
+      removalStore.setState({ request: null });
+      return { status: 'succeeded', isLowConfidence: segmentation.statistics.isLowConfidence };
+    }
+    const isEmpty = segmentation === null || segmentation.statistics.subjectFraction === 0;
+    setStoredState('failed');
+    removalStore.setState({ request: null, smallSubject: isEmpty ? null : segmentation });
+    return { status: 'failed' };
+  }
+
+  return {
+    removalStore,
+    removeBackground() {
+      const { request } = removalStore.getState();
+      if (request !== null) return request.result;
+      const abortController = new AbortController();
+      const result = runRequest(abortController.signal);
+      removalStore.setState({ request: { abortController, result }, smallSubject: null });
+      setStoredState(deriveState(draftStore.getState().history));
+      return result;
+    },
+    cancelSegmentation() {
+      const { request } = removalStore.getState();
+      if (request === null) return;
+      request.abortController.abort();
+      removalStore.setState({ request: null });
+    },
+    acceptSmallSubject() {
+      const { smallSubject } = removalStore.getState();
+      if (smallSubject !== null) applySegmentation(smallSubject);
+    },
+  };
+}

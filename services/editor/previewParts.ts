@@ -1,0 +1,72 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Size } from '@/core/geometry/types';
+import { parseStroke, type MaskEdit } from '@/core/history/entry';
+import type { Mask, SubjectBounds } from '@/core/mask/types';
+import type { Stroke } from '@/core/stroke';
+import type { SubjectImages } from '@/render/cutout/types';
+import type { EffectImages, SceneResources } from '@/render/scene/types';
+
+import type { SharedResource } from './sharedResource';
+import type { DetailRegion, Preview } from './types';
+
+export const NO_EFFECT_IMAGES: EffectImages = {
+  requirements: { needsDistanceField: false, needsInpaintedBackground: false },
+  distanceField: null,
+  inpaintedBackground: null,
+};
+
+export interface SubjectPart {
+  resource: SharedResource<SubjectImages>;
+  region: DetailRegion;
+  mask: Mask | null;
+}
+
+/** The rendered images, each with the inputs that it was rendered from. */
+export interface PreviewParts {
+  maskEdits: readonly MaskEdit[];
+  subject: SubjectPart;
+  subjectBounds: SubjectBounds;
+  detail: SubjectPart | null;
+  effects: { resource: SharedResource<EffectImages>; subject: SubjectPart } | null;
+  background: { resource: SharedResource<SkImage>; path: string; longEdge: number } | null;
+}
+
+export function getPartResources(parts: PreviewParts): SharedResource<unknown>[] {
+  return [parts.subject, parts.detail, parts.effects, parts.background]
+    .filter((part) => part !== null)
+    .map((part) => part.resource);
+}
+
+function getPendingStrokes(parts: PreviewParts, maskEdits: readonly MaskEdit[]): Stroke[] {
+  return maskEdits
+    .filter((edit, index) => edit !== parts.maskEdits[index])
+    .filter((edit) => edit.kind === 'stroke')
+    .map(parseStroke);
+}
+
+/** Each stroke of `maskEdits` is either painted in `parts` or pending: never both, never neither. */
+export function createPreview(
+  parts: PreviewParts,
+  maskEdits: readonly MaskEdit[],
+  sourceSize: Size,
+  resources: SceneResources,
+): Preview {
+  return {
+    resources,
+    images: {
+      sourceSize,
+      subject: parts.subject.resource.value,
+      subjectDetail: parts.detail?.resource.value ?? null,
+      subjectBounds: parts.subjectBounds,
+      effects: parts.effects?.resource.value ?? NO_EFFECT_IMAGES,
+      backgroundImage: parts.background?.resource.value ?? null,
+      pendingStrokes: getPendingStrokes(parts, maskEdits),
+    },
+    retain() {
+      const retainedResources = getPartResources(parts).map((resource) => resource.retain());
+      // Emptying the array makes a second call harmless.
+      return () => retainedResources.splice(0).forEach((resource) => resource.release());
+    },
+  };
+}
