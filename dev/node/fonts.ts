@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
-import { createFontProvider } from '@/dev/shared/fontProvider';
+import { createFontProvider } from '@/services/fontProvider';
 import type { SkiaApi } from '@/render/skia';
 
 import { CAPTION_FONT_DIRECTORY } from './paths';

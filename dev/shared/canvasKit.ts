@@ -28,9 +28,20 @@ function installSingleChannelReads(canvasKit: CanvasKit, prototype: Image | Canv
   };
 }
 
+/** The Skia API creates a font collection for each builder and never releases its reference. */
+function installFontCollectionCleanup({ ParagraphBuilder }: CanvasKit): void {
+  const createBuilder = ParagraphBuilder.MakeFromFontCollection;
+  ParagraphBuilder.MakeFromFontCollection = (style, fontCollection) => {
+    const builder = createBuilder(style, fontCollection);
+    fontCollection.delete();
+    return builder;
+  };
+}
+
 /** Changes `canvasKit` in place so that the Skia API on top of it behaves as on a phone. */
 export function matchNativeBehavior(canvasKit: CanvasKit): void {
   installPremultipliedSurfaces(canvasKit);
+  installFontCollectionCleanup(canvasKit);
 
   const surface = canvasKit.MakeSurface(1, 1)!;
   const image = surface.makeImageSnapshot();

@@ -1,18 +1,18 @@
 import type { SkiaApi } from '@/render/skia';
 import type { PixelWorker } from '@/services/interfaces';
+import { createMutex } from '@/services/tasks';
 
-/**
- * Runs tasks on the calling thread, because CanvasKit objects cannot cross threads. Each task
- * starts after `yieldToEventLoop` resolves, which must happen in call order.
- */
+/** Runs each task in its own turn of the event loop. CanvasKit objects cannot cross threads. */
 export function createInlinePixelWorker(
   skia: SkiaApi,
-  yieldToEventLoop: () => Promise<void>,
+  yieldToEventLoop: () => Promise<unknown>,
 ): PixelWorker {
+  const runExclusive = createMutex();
   return {
-    async runTask(task, ...taskArguments) {
-      await yieldToEventLoop();
-      return task(skia, ...taskArguments);
-    },
+    runTask: (task, ...taskArguments) =>
+      runExclusive(async () => {
+        await yieldToEventLoop();
+        return task(skia, ...taskArguments);
+      }),
   };
 }

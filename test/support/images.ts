@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import type { Point, Size } from '@/core/geometry/types';
 import { AlphaType, ColorType, type SkiaApi } from '@/render/skia';
@@ -25,12 +25,12 @@ export function createRgbaImage({ width, height }: Size, fill: Fill<Rgba>): Rgba
   return { width, height, data };
 }
 
-export function convertToSharp({ width, height, data }: RgbaImage): sharp.Sharp {
+export function convertToSharp({ width, height, data }: RgbaImage): Sharp {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
 /** Returns a plain Uint8Array, because the pixel worker rejects a Buffer. */
-export async function encodeToBytes(image: sharp.Sharp): Promise<Uint8Array> {
+export async function encodeToBytes(image: Sharp): Promise<Uint8Array> {
   return new Uint8Array(await image.toBuffer());
 }
 
