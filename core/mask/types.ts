@@ -1,4 +1,4 @@
-import type { Point } from '../geometry/types';
+import type { Point, Size } from '../geometry/types';
 
 /** One byte per pixel in row-major order, or the single value of a uniform tile. */
 export type MaskTile = Uint8Array | number;
@@ -19,3 +19,16 @@ export interface MaskStatistics {
 
 /** Convex hull of the visible cutout in source pixels, or null when it is empty. */
 export type SubjectBounds = readonly Point[] | null;
+
+/** Tiles by their index in `Mask.tiles`. */
+export type TileRecord = Readonly<Record<number, MaskTile>>;
+
+/** The tiles of a mask that one task reads, so that the others never cross to the pixel worker. */
+export interface PartialMask extends Size {
+  readonly tiles: TileRecord;
+}
+
+/** One byte per pixel in row-major order. */
+export interface Bitmap extends Size {
+  readonly values: Uint8Array;
+}

@@ -1,0 +1,61 @@
+'worklet';
+
+import type { SkCanvas, SkPath } from '@shopify/react-native-skia';
+
+import { getStrokeCurves } from '@/core/mask/strokeGeometry';
+import type { Stroke } from '@/core/stroke';
+
+import { runInDisposalScope } from '../disposal';
+import {
+  type BlendMode,
+  BlurStyle,
+  PaintStyle,
+  type SkiaApi,
+  StrokeCap,
+  StrokeJoin,
+} from '../skia';
+
+/** In source pixels. Keeps a whole pixel opaque in the smallest, softest stroke. */
+const MIN_CORE_RADIUS = 1;
+/** Skia's blur ends within this many standard deviations. */
+const BLUR_EXTENT_SIGMAS = 3;
+/** Leaves a path of 4 standard deviations in radius, so that even a dot's center is opaque. */
+const SIGMA_PER_SOFT_RADIUS = 1 / (BLUR_EXTENT_SIGMAS + 4);
+
+function createStrokePath(skia: SkiaApi, stroke: Stroke): SkPath {
+  return runInDisposalScope((disposeLater) => {
+    const builder = disposeLater(skia.PathBuilder.Make());
+    builder.moveTo(stroke.points[0][0], stroke.points[0][1]);
+    for (const { control, end } of getStrokeCurves(stroke)) {
+      builder.quadTo(control.x, control.y, end.x, end.y);
+    }
+    return builder.build();
+  });
+}
+
+/**
+ * Draws the stroke's coverage in opaque white, in source space. The stroke is one blurred path, so
+ * it does not build up where it crosses itself, and its soft edge ends at `stroke.size`.
+ */
+export function drawStrokeCoverage(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  stroke: Stroke,
+  blendMode: BlendMode,
+): void {
+  runInDisposalScope((disposeLater) => {
+    const softRadius = (stroke.size / 2 - MIN_CORE_RADIUS) * (stroke.softness / 100);
+    const sigma = softRadius * SIGMA_PER_SOFT_RADIUS;
+    const paint = disposeLater(skia.Paint());
+    paint.setColor(skia.Color('white'));
+    paint.setBlendMode(blendMode);
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
+    paint.setStrokeWidth(stroke.size - 2 * BLUR_EXTENT_SIGMAS * sigma);
+    if (sigma > 0) {
+      paint.setMaskFilter(disposeLater(skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma, true)));
+    }
+    canvas.drawPath(disposeLater(createStrokePath(skia, stroke)), paint);
+  });
+}
