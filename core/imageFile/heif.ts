@@ -79,6 +79,7 @@ export const HEIF_PARSER: HeaderParser = {
       type: getFileType(await readBox(source, boxes, 'ftyp'), metadata),
       size: findLargestImageSize(metadata),
       isComplete: async () =>
+        dataBoxes.some((box) => box.type === 'mdat') &&
         dataBoxes.every((box) => box.offset + box.byteLength <= source.byteLength),
     };
   },

@@ -35,7 +35,9 @@ export const WEBP_PARSER: HeaderParser = {
 };
 
 export const BMP_PARSER: HeaderParser = {
-  matchesSignature: BMP.validate,
+  // Text can also start with "BM", but lacks the zero high bytes of the info header's length.
+  matchesSignature: (firstBytes) =>
+    BMP.validate(firstBytes) && decodeAscii(firstBytes, 15, 3) === '\0\0\0',
   async parseHeader(source, firstBytes) {
     const declaredBytes = createDataView(firstBytes).getUint32(2, true);
     return {
