@@ -3,8 +3,11 @@ import { GIF } from 'image-size/types/gif';
 import type { ByteSource, HeaderParser } from './types';
 
 const SCREEN_DESCRIPTOR_END = 13;
-const IMAGE_DESCRIPTOR_BYTES = 10;
+/** The image descriptor and the LZW code size. */
+const FRAME_HEADER_BYTES = 11;
+const EXTENSION_HEADER_BYTES = 2;
 const EXTENSION_INTRODUCER = 0x21;
+const TRAILER = 0x3b;
 
 function getColorTableBytes(flags: number): number {
   return flags & 0x80 ? 3 * 2 ** ((flags & 0x07) + 1) : 0;
@@ -21,16 +24,20 @@ async function skipSubBlocks(source: ByteSource, startOffset: number): Promise<n
   return Infinity;
 }
 
-async function isFirstFrameComplete(source: ByteSource, screenFlags: number): Promise<boolean> {
+async function hasTrailer(source: ByteSource, screenFlags: number): Promise<boolean> {
+  const [blockTerminator, lastByte] = await source.readRange(source.byteLength - 2, 2);
+  if (blockTerminator === 0 && lastByte === TRAILER) return true;
+
+  // Only following the blocks distinguishes appended data from truncation.
   let offset = SCREEN_DESCRIPTOR_END + getColorTableBytes(screenFlags);
   while (offset < source.byteLength) {
-    const block = await source.readRange(offset, IMAGE_DESCRIPTOR_BYTES);
-    if (block[0] !== EXTENSION_INTRODUCER) {
-      // One byte, the LZW code size, precedes the frame's sub-blocks.
-      const dataOffset = offset + IMAGE_DESCRIPTOR_BYTES + getColorTableBytes(block[9]) + 1;
-      return (await skipSubBlocks(source, dataOffset)) <= source.byteLength;
-    }
-    offset = await skipSubBlocks(source, offset + 2);
+    const block = await source.readRange(offset, FRAME_HEADER_BYTES);
+    if (block[0] === TRAILER) return true;
+    const headerBytes =
+      block[0] === EXTENSION_INTRODUCER
+        ? EXTENSION_HEADER_BYTES
+        : FRAME_HEADER_BYTES + getColorTableBytes(block[9]);
+    offset = await skipSubBlocks(source, offset + headerBytes);
   }
   return false;
 }
@@ -40,6 +47,6 @@ export const GIF_PARSER: HeaderParser = {
   parseHeader: async (source, firstBytes) => ({
     type: 'gif',
     size: GIF.calculate(firstBytes),
-    isComplete: () => isFirstFrameComplete(source, firstBytes[10]),
+    isComplete: () => hasTrailer(source, firstBytes[10]),
   }),
 };

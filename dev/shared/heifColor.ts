@@ -74,13 +74,14 @@ function readProfileMatrix(profile: Uint8Array): Vector3[] | null {
  * to use the sRGB curve, as Display P3 does.
  */
 export function readHeifColorEncoding(fileBytes: Uint8Array): ColorEncoding | null {
-  const profileBoxOffset = findSequence(fileBytes, encodeAscii('colrprof'));
-  if (profileBoxOffset !== -1) {
+  const findBox = (signature: string): number => findSequence(fileBytes, encodeAscii(signature));
+  const profileBoxOffset = ['colrprof', 'colrrICC'].map(findBox).find((offset) => offset !== -1);
+  if (profileBoxOffset !== undefined) {
     const matrixToSrgb = readProfileMatrix(fileBytes.subarray(profileBoxOffset + 8));
     return matrixToSrgb && { decodeSignal: decodeSrgbSignal, matrixToSrgb };
   }
 
-  const codeBoxOffset = findSequence(fileBytes, encodeAscii('colrnclx'));
+  const codeBoxOffset = findBox('colrnclx');
   if (codeBoxOffset === -1) return null;
   const view = createDataView(fileBytes);
   const matrixToSrgb = MATRICES_BY_PRIMARIES_CODE[view.getUint16(codeBoxOffset + 8)];

@@ -1,10 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { createCutoutServices, cutOutPhoto } from '@/dev/cutout/cutOutPhoto';
 import { SCENE_CATALOG } from '@/features/editor/config/sceneCatalog';
 import { createAppServices } from '@/services/appServices';
 import { exportImage } from '@/services/export/exportImage';
@@ -16,11 +12,9 @@ import {
   getMaxDifference,
   getPixel,
 } from '@/test/support/images';
-import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 
 import {
   EXIF_SAMPLES,
-  FORMATS_DIRECTORY,
   getMeanDifference,
   importBytes,
   importSample,
@@ -51,13 +45,19 @@ async function exportSample(name, format, edit) {
   return services.files.readBytes(exportedImage.path);
 }
 
-async function cutOutSample(name) {
-  const rootDirectory = createTemporaryDirectory();
-  const outputPath = path.join(rootDirectory, 'cutout.png');
-  const services = await createCutoutServices({ rootDirectory });
-  await cutOutPhoto(services, path.join(FORMATS_DIRECTORY, name), outputPath);
-  await services.segmenter.releaseModel();
-  return readFile(outputPath);
+/** The landscape has no subject, so a model that keeps bright pixels replaces the real one. */
+async function segmentBrightPixels(sourceBytes) {
+  const runInference = async (rgba) =>
+    rgba.filter((_, index) => index % 4 === 0).map((red) => (red < 128 ? 0 : 255));
+  const services = await createTestServices({
+    modelRuntime: { loadModel: async () => ({ runInference }) },
+  });
+  await services.files.writeFile('data/source', sourceBytes);
+  const maskPath = await createModelSegmenter(services).segment(
+    'data/source',
+    new AbortController().signal,
+  );
+  return services.files.readBytes(maskPath);
 }
 
 describe('location metadata', () => {
@@ -81,7 +81,6 @@ describe('location metadata', () => {
 
 describe('EXIF orientation', () => {
   const [referenceName, ...transformedNames] = EXIF_SAMPLES;
-  let referenceCutout;
 
   it.each(transformedNames)('gives %s the same source as orientation 1', async (name) => {
     const sources = [await importSample(name), await importSample(referenceName)];
@@ -89,13 +88,16 @@ describe('EXIF orientation', () => {
     expect(await getMeanDifference(...sources.map((bytes) => sharp(bytes)))).toBeLessThan(2);
   });
 
-  it.each(transformedNames)('gives %s the same mask as orientation 1', async (name) => {
-    referenceCutout ??= await cutOutSample(referenceName);
-    const cutouts = [await cutOutSample(name), referenceCutout];
+  it.each(EXIF_SAMPLES)('gives %s a mask that is aligned with orientation 1', async (name) => {
+    const redChannel = await sharp(readSample(referenceName))
+      .extractChannel('red')
+      .png()
+      .toBuffer();
+    const expectedMask = await sharp(redChannel).threshold(128).toBuffer();
 
-    expect(
-      await getMeanDifference(...cutouts.map((bytes) => sharp(bytes).extractChannel('alpha'))),
-    ).toBeLessThan(5);
+    const mask = await segmentBrightPixels(await importSample(name));
+
+    expect(await getMeanDifference(sharp(mask), sharp(expectedMask))).toBeLessThan(5);
   });
 });
 

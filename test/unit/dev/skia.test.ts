@@ -32,6 +32,15 @@ describe('Skia on CanvasKit', () => {
     expect(image.readPixels(0, 0, info)).toEqual(expectedPixels);
   });
 
+  it('keeps the result of makeNonTextureImage readable after the original is disposed of', () => {
+    const image = renderRasterImage(skia, SIZE, (canvas) => canvas.clear(skia.Color('red')));
+
+    const sharedImage = image.makeNonTextureImage();
+    image.dispose();
+
+    expect(getPixel(readSkiaImage(sharedImage), { x: 2, y: 1 })).toEqual([255, 0, 0, 255]);
+  });
+
   it('reads Alpha_8 pixels from a canvas', () => {
     const canvas = skia.Surface.Make(1, 1).getCanvas();
     canvas.clear(skia.Color('#ff000080'));

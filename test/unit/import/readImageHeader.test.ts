@@ -44,8 +44,7 @@ describe('readImageHeader', () => {
     const bytes = await createPhotoFile(type);
 
     const acceptedLengths = [];
-    // The last byte of a GIF follows its first frame, so it is optional.
-    for (let length = 0; length < bytes.length - 1; length++) {
+    for (let length = 0; length < bytes.length; length++) {
       if (await isAccepted(bytes.subarray(0, length))) acceptedLengths.push(length);
     }
 
