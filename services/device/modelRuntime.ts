@@ -4,6 +4,12 @@ import type { ModelRuntime } from '../interfaces';
 
 import { getAssetFileUri } from './bundledAssets';
 
+/** The package loads its native library on import, so a static import would delay start-up. */
+function loadOnnxRuntime(): typeof import('onnxruntime-react-native') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('onnxruntime-react-native');
+}
+
 /** The native module rejects with strings. */
 function throwAsError(reason: unknown): never {
   throw reason instanceof Error ? reason : new Error(String(reason));
@@ -11,8 +17,7 @@ function throwAsError(reason: unknown): never {
 
 export const modelRuntime: ModelRuntime = {
   async loadModel() {
-    // The package loads its native library on import, which would delay start-up.
-    const { InferenceSession, Tensor } = await import('onnxruntime-react-native');
+    const { InferenceSession, Tensor } = loadOnnxRuntime();
     // The native module strips the `file://` prefix but does not percent-decode.
     const modelUri = decodeURIComponent(await getAssetFileUri(modelAssetId));
     const session = await InferenceSession.create(modelUri).catch(throwAsError);
