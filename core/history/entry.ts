@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { storedStateSchema } from '../draft';
-import { strokeSchema, type Stroke } from '../stroke';
+import { strokeSchema, type Stroke, type StrokeMode } from '../stroke';
 
 /** Stroke points are stored to a hundredth of a source pixel, which halves the size of the log. */
 const COORDINATE_STEPS_PER_PIXEL = 100;
@@ -45,6 +45,8 @@ export const historyEntrySchema = z.discriminatedUnion('kind', [
   maskEntrySchema,
 ]);
 
+const strokeModeSchema = strokeSchema.pick({ mode: true });
+
 export type EntryHeader = z.infer<typeof entryHeaderSchema>;
 export type StrokeEntry = z.infer<typeof strokeEntrySchema>;
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
@@ -63,4 +65,9 @@ export function serializeStroke(stroke: Stroke): string {
 
 export function parseStroke(entry: StrokeEntry): Stroke {
   return strokeSchema.parse(JSON.parse(entry.strokeJson));
+}
+
+/** Cheaper than `parseStroke`, which validates every point. */
+export function parseStrokeMode(entry: StrokeEntry): StrokeMode {
+  return strokeModeSchema.parse(JSON.parse(entry.strokeJson)).mode;
 }

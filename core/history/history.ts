@@ -1,6 +1,6 @@
 import { DEFAULT_DOC, type EditDoc } from '../editDoc';
 import { parseDocPatch } from './docPatch';
-import { parseStroke, type HistoryEntry, type MaskEdit } from './entry';
+import { parseStrokeMode, type HistoryEntry, type MaskEdit } from './entry';
 
 export interface History {
   readonly entries: readonly HistoryEntry[];
@@ -25,7 +25,7 @@ export function getLastEntryId(entries: readonly HistoryEntry[]): string | null 
 
 /** A restore stroke creates no mask, because a draft without one is already opaque. */
 function createsMask(entry: HistoryEntry): boolean {
-  return entry.kind === 'mask' || (entry.kind === 'stroke' && parseStroke(entry).mode === 'erase');
+  return entry.kind === 'mask' || (entry.kind === 'stroke' && parseStrokeMode(entry) === 'erase');
 }
 
 export function hasMask(history: History): boolean {

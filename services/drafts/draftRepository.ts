@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Draft } from '@/core/draft';
 import type { HistoryEntry } from '@/core/history/entry';
-import { getHistoryFilePaths } from '@/core/history/history';
+import { getHistoryFilePaths, getLastEntryId } from '@/core/history/history';
 import { parseLog, serializeEntries } from '@/core/history/log';
 import { createRecord, restoreDraft } from '@/core/history/record';
 import type { WorkingDraft } from '@/core/history/workingDraft';
@@ -59,7 +59,8 @@ export async function openDraftRepository(
   const stagedFiles = new Map<string, () => Promise<Uint8Array>>();
   const loggedEntries = new WeakSet(draft.history.entries);
   const runExclusive = createMutex();
-  let savedDraft = draft;
+  const wasRepaired = getLastEntryId(draft.history.entries) !== storedDraft.record.historyHeadId;
+  let savedDraft = wasRepaired ? null : draft;
   let savedRecord = storedDraft.record;
   let isLastLineTorn = logText !== null && !logText.endsWith('\n');
   let isClosed = false;

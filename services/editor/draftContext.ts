@@ -26,6 +26,7 @@ export function createDraftContext(services: Services, repository: DraftReposito
   const masks = createMaskResolver(services.pixelWorker, repository);
 
   function applyEdit(edit: (draft: WorkingDraft) => WorkingDraft): void {
+    if (repository.isClosed()) return;
     const draft = edit(draftStore.getState());
     if (draft !== draftStore.getState()) draftStore.setState({ ...draft, updatedAt: Date.now() });
   }

@@ -1,4 +1,4 @@
-import { DEFAULT_DOC, type DocUpdate, type EditDoc } from '@/core/editDoc';
+import { DEFAULT_DOC, updateBackground, type DocUpdate, type EditDoc } from '@/core/editDoc';
 import type { Point } from '@/core/geometry/types';
 import { getLastEntryId, getMaskEdits } from '@/core/history/history';
 import {
@@ -26,16 +26,12 @@ export interface EditCommands extends Pick<
 
 function selectBackgroundImage(doc: EditDoc, imagePath: string): EditDoc {
   const { rotation, flipH, flipV } = doc;
-  return {
-    ...doc,
-    background: {
-      ...doc.background,
-      kind: 'image',
-      imagePath,
-      imageTransform: DEFAULT_DOC.background.imageTransform,
-      imageOrientation: { rotation, flipH, flipV },
-    },
-  };
+  return updateBackground(doc, {
+    kind: 'image',
+    imagePath,
+    imageTransform: DEFAULT_DOC.background.imageTransform,
+    imageOrientation: { rotation, flipH, flipV },
+  });
 }
 
 export function createEditCommands(services: Services, context: DraftContext): EditCommands {

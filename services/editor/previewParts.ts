@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/core/geometry/types';
+import type { DetailRegion } from '@/core/geometry/viewport';
 import { parseStroke, type MaskEdit } from '@/core/history/entry';
 import type { Mask, SubjectBounds } from '@/core/mask/types';
 import type { Stroke } from '@/core/stroke';
@@ -8,7 +9,7 @@ import type { SubjectImages } from '@/render/cutout/types';
 import type { EffectImages, SceneResources } from '@/render/scene/types';
 
 import type { SharedResource } from './sharedResource';
-import type { DetailRegion, Preview } from './types';
+import type { Preview } from './types';
 
 export const NO_EFFECT_IMAGES: EffectImages = {
   requirements: { needsDistanceField: false, needsInpaintedBackground: false },
@@ -22,14 +23,25 @@ export interface SubjectPart {
   mask: Mask | null;
 }
 
+export interface EffectsPart {
+  resource: SharedResource<EffectImages>;
+  subject: SubjectPart;
+}
+
+export interface BackgroundPart {
+  resource: SharedResource<SkImage>;
+  path: string;
+  previewLongEdge: number;
+}
+
 /** The rendered images, each with the inputs that it was rendered from. */
 export interface PreviewParts {
   maskEdits: readonly MaskEdit[];
   subject: SubjectPart;
   subjectBounds: SubjectBounds;
   detail: SubjectPart | null;
-  effects: { resource: SharedResource<EffectImages>; subject: SubjectPart } | null;
-  background: { resource: SharedResource<SkImage>; path: string; longEdge: number } | null;
+  effects: EffectsPart | null;
+  background: BackgroundPart | null;
 }
 
 export function getPartResources(parts: PreviewParts): SharedResource<unknown>[] {

@@ -1,52 +1,42 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRectFromSize, getLongEdge } from '@/core/geometry/rect';
-import type { MaskEdit } from '@/core/history/entry';
+import type { DetailRegion } from '@/core/geometry/viewport';
 import { getLastEntryId, getMaskEdits } from '@/core/history/history';
-import type { Mask, SubjectBounds } from '@/core/mask/types';
 import { THUMBNAIL_LONG_EDGE } from '@/render/export/thumbnail';
-import {
-  coversRequirements,
-  disposeEffectImages,
-  getRequiredEffects,
-  renderEffectImages,
-} from '@/render/scene/effectImages';
+import { coversRequirements, getRequiredEffects } from '@/render/scene/effectImages';
+import type { EffectRequirements } from '@/render/scene/types';
 
 import type { EditingServices } from '../appServices';
-import {
-  createSubjectImages,
-  disposeSubjectImages,
-  downscaleImage,
-  findSubjectBounds,
-  updateSubjectImages,
-} from '../mask/subjectImages';
 import { coalesceRuns, ignoreError } from '../tasks';
 import { getVisibleBackgroundPath, type DraftContext } from './draftContext';
+import { createPartRenderer } from './partRenderer';
 import {
   createPreview,
   getPartResources,
   NO_EFFECT_IMAGES,
   type PreviewParts,
-  type SubjectPart,
 } from './previewParts';
-import { shareResource } from './sharedResource';
-import type { DetailRegion, Preview } from './types';
+import type { EditorSession, EditorSnapshot } from './types';
 
 /** Follows the draft, and renders only the images whose inputs have changed. */
-export interface PreviewRenderer {
-  previewStore: StoreApi<{ preview: Preview; hasPreviewFailed: boolean }>;
-  setLongEdge(longEdge: number): Promise<void>;
-  setDetailRegion(region: DetailRegion | null): void;
-  waitUntilIdle(): Promise<void>;
+export interface PreviewRenderer extends Pick<
+  EditorSession,
+  'setPreviewLongEdge' | 'setDetailRegion' | 'setAdditionalEffects' | 'waitUntilIdle'
+> {
+  previewStore: StoreApi<Pick<EditorSnapshot, 'preview' | 'hasPreviewFailed'>>;
   dispose(): Promise<void>;
 }
 
-/** A background covers the output, so its short edge may have to span the preview's long edge. */
-function getCoveringLongEdge(image: SkImage, previewLongEdge: number): number {
-  const sides = [image.width(), image.height()];
-  return Math.round((previewLongEdge * Math.max(...sides)) / Math.min(...sides));
+function mergeRequirements(
+  first: EffectRequirements,
+  second: EffectRequirements,
+): EffectRequirements {
+  return {
+    needsDistanceField: first.needsDistanceField || second.needsDistanceField,
+    needsInpaintedBackground: first.needsInpaintedBackground || second.needsInpaintedBackground,
+  };
 }
 
 export async function createPreviewRenderer(
@@ -54,72 +44,65 @@ export async function createPreviewRenderer(
   { repository: { draftStore }, images, masks }: DraftContext,
 ): Promise<PreviewRenderer> {
   const { sourceSize } = draftStore.getState();
-  let longEdge = THUMBNAIL_LONG_EDGE;
+  const { measureBounds, renderSubject, renderBackground, renderEffects } = createPartRenderer(
+    pixelWorker,
+    images,
+  );
+  let previewLongEdge = THUMBNAIL_LONG_EDGE;
   let detailRegion: DetailRegion | null = null;
+  let additionalEffects = NO_EFFECT_IMAGES.requirements;
   let currentMaskEdits = getMaskEdits(draftStore.getState().history);
   let isDisposed = false;
 
+  const resources = await getSceneResources();
+  const initialMask = await masks.resolveMask(currentMaskEdits);
+  let parts: PreviewParts = {
+    maskEdits: currentMaskEdits,
+    subjectBounds: await measureBounds(initialMask),
+    subject: await renderSubject(null, initialMask, getFullRegion()),
+    detail: null,
+    effects: null,
+    background: null,
+  };
+  const previewStore = createStore(() => ({
+    preview: createPreview(parts, currentMaskEdits, sourceSize, resources),
+    hasPreviewFailed: false,
+  }));
+
   function getFullRegion(): DetailRegion {
-    const scale = Math.min(1, longEdge / getLongEdge(sourceSize));
+    const scale = Math.min(1, previewLongEdge / getLongEdge(sourceSize));
     return { sourceRect: createRectFromSize(sourceSize), scale };
   }
 
-  function measureBounds(mask: Mask | null): Promise<SubjectBounds> {
-    return images.readSource((source) => findSubjectBounds(pixelWorker, { source, mask }));
+  function publishPreview(): void {
+    previewStore.setState({
+      preview: createPreview(parts, currentMaskEdits, sourceSize, resources),
+    });
   }
 
-  async function renderSubject(
-    previous: SubjectPart | null,
-    mask: Mask | null,
-    region: DetailRegion,
-  ): Promise<SubjectPart> {
-    const isSameRegion = previous !== null && isEqual(previous.region, region);
-    if (isSameRegion && previous.mask === mask) return previous;
-    const subjectImages = await images.readSource((source) =>
-      isSameRegion
-        ? updateSubjectImages(pixelWorker, {
-            previousImages: previous.resource.value,
-            previousMask: previous.mask,
-            source,
-            mask,
-          })
-        : createSubjectImages(pixelWorker, { source, mask, ...region }),
-    );
-    return { resource: shareResource(subjectImages, disposeSubjectImages), region, mask };
-  }
-
-  async function renderInitialParts(maskEdits: readonly MaskEdit[]): Promise<PreviewParts> {
-    const mask = await masks.resolveMask(maskEdits);
-    const subjectBounds = await measureBounds(mask);
-    const subject = await renderSubject(null, mask, getFullRegion());
-    return { maskEdits, subject, subjectBounds, detail: null, effects: null, background: null };
-  }
-
-  const resources = await getSceneResources();
-  let parts = await renderInitialParts(currentMaskEdits);
-  const getPreview = (): Preview => createPreview(parts, currentMaskEdits, sourceSize, resources);
-  const previewStore = createStore(() => ({ preview: getPreview(), hasPreviewFailed: false }));
-
-  /** Publishes first, so that listeners can retain the new images before the old ones go. */
   function replaceParts(changes: Partial<PreviewParts>): void {
     const previousResources = getPartResources(parts);
     parts = { ...parts, ...changes };
-    previewStore.setState({ preview: getPreview() });
+    publishPreview();
     previousResources
       .filter((resource) => !getPartResources(parts).includes(resource))
       .forEach((resource) => resource.release());
   }
 
+  function isSubjectCurrent(): boolean {
+    return parts.maskEdits === currentMaskEdits && isEqual(parts.subject.region, getFullRegion());
+  }
+
   async function updateSubject(): Promise<void> {
     const maskEdits = currentMaskEdits;
-    if (maskEdits === parts.maskEdits && isEqual(parts.subject.region, getFullRegion())) return;
     const mask = await masks.resolveMask(maskEdits);
+    // Rapid edits outdate a mask before it is resolved. Only the newest one is worth rendering.
     if (maskEdits !== currentMaskEdits) return;
 
     const isSameMask = mask === parts.subject.mask;
     const subjectBounds = isSameMask ? parts.subjectBounds : await measureBounds(mask);
     const subject = await renderSubject(parts.subject, mask, getFullRegion());
-    let detail: SubjectPart | null = null;
+    let detail: PreviewParts['detail'] = null;
     try {
       if (detailRegion !== null) detail = await renderSubject(parts.detail, mask, detailRegion);
     } finally {
@@ -134,52 +117,36 @@ export async function createPreviewRenderer(
     replaceParts({ detail });
   }
 
+  /** Keeps the image while another kind of background is selected, so switching back is free. */
   async function updateBackground(): Promise<void> {
     const path = getVisibleBackgroundPath(draftStore.getState().doc);
-    if (path === null) return;
-    const inputs = { path, longEdge };
-    if (parts.background?.path === path && parts.background.longEdge === longEdge) return;
-    const image = await images.readImage(path, (fullSizeImage) =>
-      downscaleImage(
-        pixelWorker,
-        fullSizeImage,
-        getCoveringLongEdge(fullSizeImage, inputs.longEdge),
-      ),
-    );
-    replaceParts({
-      background: { ...inputs, resource: shareResource(image, () => image.dispose()) },
-    });
+    const { background } = parts;
+    const isCurrent = background?.path === path && background.previewLongEdge === previewLongEdge;
+    if (path === null || isCurrent) return;
+    replaceParts({ background: await renderBackground(path, previewLongEdge) });
   }
 
   async function updateEffects(): Promise<void> {
-    const { subject, subjectBounds, effects } = parts;
-    const requirements = getRequiredEffects(draftStore.getState().doc);
-    const isCurrent = effects?.subject === subject;
-    if (coversRequirements(isCurrent ? effects.resource.value : NO_EFFECT_IMAGES, requirements)) {
-      if (effects !== null && !isCurrent) replaceParts({ effects: null });
-      return;
-    }
-    const effectImages = await pixelWorker.runTask(
-      renderEffectImages,
-      subject.resource.value,
-      subjectBounds,
-      requirements,
+    const { subject, effects } = parts;
+    const requirements = mergeRequirements(
+      getRequiredEffects(draftStore.getState().doc),
+      additionalEffects,
     );
-    replaceParts({
-      effects: { subject, resource: shareResource(effectImages, disposeEffectImages) },
-    });
+    const isCurrent = effects?.subject === subject;
+    if (!coversRequirements(isCurrent ? effects.resource.value : NO_EFFECT_IMAGES, requirements)) {
+      replaceParts({ effects: await renderEffects(parts, requirements) });
+    } else if (effects !== null && !isCurrent) {
+      replaceParts({ effects: null });
+    }
   }
 
-  const render = coalesceRuns(async () => {
+  const updatePreview = coalesceRuns(async () => {
     try {
-      // Rapid edits outdate a mask before it is rendered. Only the newest one is worth rendering.
-      do await updateSubject();
-      while (parts.maskEdits !== currentMaskEdits);
+      while (!isSubjectCurrent()) await updateSubject();
       await updateBackground();
       await updateEffects();
       await updateDetail();
-      if (previewStore.getState().hasPreviewFailed)
-        previewStore.setState({ hasPreviewFailed: false });
+      previewStore.setState({ hasPreviewFailed: false });
     } catch (error) {
       previewStore.setState({ hasPreviewFailed: true });
       throw error;
@@ -187,10 +154,10 @@ export async function createPreviewRenderer(
   });
 
   function waitUntilIdle(): Promise<void> {
-    return isDisposed ? Promise.resolve() : render();
+    return isDisposed ? Promise.resolve() : updatePreview();
   }
 
-  function requestRender(): void {
+  function requestUpdate(): void {
     // `hasPreviewFailed` reports a failure, and the next change retries.
     waitUntilIdle().catch(ignoreError);
   }
@@ -199,27 +166,32 @@ export async function createPreviewRenderer(
     const maskEdits = getMaskEdits(history);
     if (getLastEntryId(maskEdits) !== getLastEntryId(currentMaskEdits)) {
       currentMaskEdits = maskEdits;
-      previewStore.setState({ preview: getPreview() });
+      publishPreview();
     }
-    requestRender();
+    requestUpdate();
   });
 
   return {
     previewStore,
-    setLongEdge(requestedLongEdge) {
-      longEdge = Math.max(THUMBNAIL_LONG_EDGE, Math.round(requestedLongEdge));
-      return waitUntilIdle();
+    setPreviewLongEdge(longEdge) {
+      // Thumbnails are drawn from the preview, so it never has fewer pixels than they do.
+      previewLongEdge = Math.max(THUMBNAIL_LONG_EDGE, Math.round(longEdge));
+      return waitUntilIdle().catch(ignoreError);
     },
     setDetailRegion(region) {
       detailRegion = region;
-      requestRender();
+      requestUpdate();
+    },
+    setAdditionalEffects(requirements) {
+      additionalEffects = requirements ?? NO_EFFECT_IMAGES.requirements;
+      requestUpdate();
     },
     waitUntilIdle,
     async dispose() {
       unsubscribe();
-      const lastRender = waitUntilIdle();
       isDisposed = true;
-      await lastRender.catch(ignoreError);
+      // An update in progress still reads the current images and creates new ones.
+      await updatePreview().catch(ignoreError);
       getPartResources(parts).forEach((resource) => resource.release());
     },
   };

@@ -98,7 +98,12 @@ function assembleController(
         if (result.status === 'succeeded') await renderer.waitUntilIdle().catch(ignoreError);
         return result;
       },
-      setPreviewLongEdge: renderer.setLongEdge,
+      async setBackgroundImage(photo) {
+        await editCommands.setBackgroundImage(photo);
+        await renderer.waitUntilIdle().catch(ignoreError);
+      },
+      setPreviewLongEdge: renderer.setPreviewLongEdge,
+      setAdditionalEffects: renderer.setAdditionalEffects,
       setDetailRegion: renderer.setDetailRegion,
       waitUntilIdle: () => waitForPendingEdits().then(renderer.waitUntilIdle),
       readContent: (callback) => waitForPendingEdits().then(() => context.readContent(callback)),

@@ -2,10 +2,11 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { DraftState } from '@/core/draft';
 import type { DocUpdate, EditDoc } from '@/core/editDoc';
-import type { Point, Rect, Size } from '@/core/geometry/types';
+import type { Point, Size } from '@/core/geometry/types';
+import type { DetailRegion } from '@/core/geometry/viewport';
 import type { Mask } from '@/core/mask/types';
 import type { Stroke } from '@/core/stroke';
-import type { SceneImages, SceneResources } from '@/render/scene/types';
+import type { EffectRequirements, SceneImages, SceneResources } from '@/render/scene/types';
 
 import type { PickedPhoto } from '../interfaces';
 
@@ -15,12 +16,6 @@ export interface Preview {
   resources: SceneResources;
   /** Keeps `images` alive. Returns a function that releases them. */
   retain(): () => void;
-}
-
-/** The visible part of the source, and the physical pixels per source pixel (at most 1). */
-export interface DetailRegion {
-  sourceRect: Rect;
-  scale: number;
 }
 
 /** Everything an export reads, at full size. */
@@ -58,14 +53,18 @@ export type SegmentationResult =
 
 /**
  * One open draft: its doc, mask, history and autosave. Synchronous edits apply in call order. An
- * asynchronous edit applies to the draft as it is when the edit finishes.
+ * asynchronous edit applies to the draft as it is when the edit finishes. Methods may be called
+ * unbound. Once the session is disposed of, edits and preview requests do nothing.
  */
 export interface EditorSession {
   getSnapshot(): EditorSnapshot;
   /** Calls `listener` synchronously after each change. Returns a function that removes it. */
   subscribe(listener: (snapshot: EditorSnapshot) => void): () => void;
 
-  /** Changes `doc` synchronously, as one history entry. An update that changes nothing adds none. */
+  /**
+   * Changes `doc` synchronously, as one history entry. An update that changes nothing adds none.
+   * Throws when the result violates `editDocSchema`.
+   */
   updateDoc(update: DocUpdate): void;
   /** Adds one history entry synchronously. The stroke is pending in `preview` until painted. */
   applyStroke(stroke: Stroke): void;
@@ -76,7 +75,10 @@ export interface EditorSession {
   undo(): void;
   redo(): void;
 
-  /** Sets `state` to `processing` synchronously. Never rejects. */
+  /**
+   * Sets `state` to `processing` synchronously, or joins the segmentation in progress. On success
+   * it resolves once `preview` shows the cutout. Never rejects.
+   */
   removeBackground(): Promise<SegmentationResult>;
   /** Restores `state` synchronously. */
   cancelSegmentation(): void;
@@ -86,6 +88,8 @@ export interface EditorSession {
   setPreviewLongEdge(longEdge: number): Promise<void>;
   /** Requests `preview.images.subjectDetail`, or drops it when `region` is null. */
   setDetailRegion(region: DetailRegion | null): void;
+  /** Makes `preview` include effect images that the doc itself does not need, as a preset may. */
+  setAdditionalEffects(requirements: EffectRequirements | null): void;
   /** Resolves once the mask and `preview` include every edit made so far. */
   waitUntilIdle(): Promise<void>;
   /** Runs `callback` with content that includes every edit and stays alive until it settles. */

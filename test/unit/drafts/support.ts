@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { vi } from 'vitest';
+
 import type { Draft } from '@/core/draft';
 import type { DocUpdate } from '@/core/editDoc';
 import { createRectFromSize } from '@/core/geometry/rect';
@@ -19,6 +21,8 @@ import type { Segmenter } from '@/services/segmentation/types';
 import { createFixedMaskSegmenter } from '@/test/fakes/segmenters';
 import { createTestServices, type TestServices } from '@/test/fakes/services';
 import { createPng, type Rgba } from '@/test/support/images';
+
+import { createObservedWorker } from './observedWorker';
 
 export const SOURCE_SIZE = { width: 96, height: 72 };
 export const SOURCE_COLOR: Rgba = [200, 120, 40, 255];
@@ -73,6 +77,12 @@ export async function readEditState(session: EditorSession) {
   return { doc, state, historyCursor, canRedo, maskHash: await readMaskHash(session) };
 }
 
+/** Leaves `setImmediate` real, because the pixel worker runs on it. */
+export function installFakeClock() {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+  return () => void vi.useRealTimers();
+}
+
 export function createDeferred() {
   let resolve!: () => void;
   const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
@@ -90,11 +100,13 @@ interface AppOptions extends Partial<Services> {
 export async function createApp({ createSegmenter, ...overrides }: AppOptions = {}) {
   const services = (await createTestServices(overrides)) as TestServices;
   const { files, picker } = services;
+  const pixelWorker = createObservedWorker(services.pixelWorker);
   const segmenter = createFixedMaskSegmenter(files);
   getSceneResources ??= createAppServices(services, segmenter, SCENE_CATALOG).getSceneResources;
   const library = createDraftLibrary({
     ...services,
-    segmenter: createSegmenter?.(services) ?? segmenter,
+    pixelWorker,
+    segmenter: createSegmenter?.({ ...services, pixelWorker }) ?? segmenter,
     getSceneResources,
   });
   const publishedLists: DraftList[] = [];
@@ -112,6 +124,7 @@ export async function createApp({ createSegmenter, ...overrides }: AppOptions = 
 
   return {
     ...services,
+    pixelWorker,
     segmenter,
     library,
     publishedLists,
@@ -120,6 +133,11 @@ export async function createApp({ createSegmenter, ...overrides }: AppOptions = 
     async openNewDraft(size?: Size) {
       const draftId = await createDraft(size);
       return { draftId, session: await library.openDraft(draftId) };
+    },
+    /** Advances the fake clock, and waits for the saves and pixel work that this starts. */
+    async advanceClock(durationMs: number) {
+      vi.advanceTimersByTime(durationMs);
+      await pixelWorker.waitUntilIdle();
     },
     getListItems: () => publishedLists.at(-1)!.items,
     async listDraftFiles(draftId: string, prefix = '') {

@@ -1,0 +1,328 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import type { DocUpdate } from '@/core/editDoc';
+import { getBoundingRect } from '@/core/geometry/rect';
+import type { Point } from '@/core/geometry/types';
+import { THUMBNAIL_LONG_EDGE } from '@/render/export/thumbnail';
+import type { EditorSession } from '@/services/editor/types';
+import { getPixel, readSkiaImage } from '@/test/support/images';
+
+import { isDisposed } from '../drafts/observedWorker';
+import {
+  CENTER,
+  CORNER,
+  createStrokes,
+  ERASE_STROKE,
+  installFakeClock,
+  setBrightness,
+  SOURCE_COLOR,
+  startApp,
+  startEditor,
+} from '../drafts/support';
+
+const LARGE_SIZE = { width: 800, height: 400 };
+const DETAIL_REGION = { sourceRect: { x: 40, y: 30, width: 20, height: 20 }, scale: 1 };
+
+const enableOutline: DocUpdate = (doc) => ({
+  ...doc,
+  outline: { ...doc.outline, isEnabled: true },
+});
+
+function getImages(session: EditorSession) {
+  return session.getSnapshot().preview.images;
+}
+
+function getAlpha(image: SkImage, point: Point) {
+  return getPixel(readSkiaImage(image), point)[3];
+}
+
+beforeEach(installFakeClock);
+
+describe('the preview', () => {
+  it('has thumbnail size in a headless session', async () => {
+    const { session } = await (await startApp()).openNewDraft(LARGE_SIZE);
+
+    expect(getImages(session).subject.cutout.width()).toBe(THUMBNAIL_LONG_EDGE);
+  });
+
+  it.each([
+    [600, 600],
+    [2000, 800],
+  ])('for a long edge of %i is %i pixels wide', async (longEdge, expectedWidth) => {
+    const { session } = await (await startApp()).openNewDraft(LARGE_SIZE);
+
+    await session.setPreviewLongEdge(longEdge);
+
+    expect(getImages(session).subject.cutout.width()).toBe(expectedWidth);
+  });
+
+  it('has a stroke either pending or painted in every snapshot', async () => {
+    const { session } = await startEditor();
+    const frames: object[] = [];
+    session.subscribe(({ preview: { images } }) => {
+      const alpha = getAlpha(images.subject.cutout, CENTER);
+      frames.push({ pendingStrokes: images.pendingStrokes, alpha });
+    });
+
+    session.applyStroke(ERASE_STROKE);
+    await session.waitUntilIdle();
+
+    expect(frames).toEqual([
+      { pendingStrokes: [ERASE_STROKE], alpha: 255 },
+      { pendingStrokes: [], alpha: 0 },
+    ]);
+  });
+
+  it('drops a stroke that is undone while it is being painted', async () => {
+    const { session } = await startEditor();
+    session.applyStroke(ERASE_STROKE);
+    await new Promise(setImmediate);
+
+    session.undo();
+    expect(getImages(session).pendingStrokes).toEqual([]);
+    await session.waitUntilIdle();
+
+    expect(getAlpha(getImages(session).subject.cutout, CENTER)).toBe(255);
+  });
+
+  it('shows the cutout when removeBackground resolves', async () => {
+    const { session } = await startEditor();
+
+    await session.removeBackground();
+
+    expect(getAlpha(getImages(session).subject.cutout, CORNER)).toBe(0);
+  });
+
+  it("has the bounds of the mask's subject", async () => {
+    const { session } = await startEditor();
+
+    await session.removeBackground();
+
+    const bounds = getBoundingRect(getImages(session).subjectBounds!);
+    expect(bounds).toEqual({ x: 19, y: 14, width: 58, height: 44 });
+  });
+
+  it('paints a stroke into the detail region', async () => {
+    const { session } = await startEditor();
+    session.setDetailRegion(DETAIL_REGION);
+    await session.waitUntilIdle();
+
+    session.applyStroke(ERASE_STROKE);
+    await session.waitUntilIdle();
+
+    expect(getAlpha(getImages(session).subjectDetail!.cutout, { x: 8, y: 6 })).toBe(0);
+  });
+
+  it('drops the detail region on request', async () => {
+    const { session } = await startEditor();
+    session.setDetailRegion(DETAIL_REGION);
+    await session.waitUntilIdle();
+
+    session.setDetailRegion(null);
+    await session.waitUntilIdle();
+
+    expect(getImages(session).subjectDetail).toBeNull();
+  });
+
+  it('renders an effect image again after a mask change', async () => {
+    const { session } = await startEditor();
+    session.updateDoc(enableOutline);
+    await session.waitUntilIdle();
+    const previousWidth = getImages(session).effects.distanceField!.sourceRect.width;
+
+    await session.removeBackground();
+
+    expect(getImages(session).effects.distanceField!.sourceRect.width).toBeLessThan(previousWidth);
+  });
+
+  it('includes a requested effect image that the doc does not need', async () => {
+    const { session } = await startEditor();
+
+    session.setAdditionalEffects({ needsDistanceField: true, needsInpaintedBackground: false });
+    await session.waitUntilIdle();
+
+    expect(getImages(session).effects.distanceField).not.toBeNull();
+  });
+
+  it('downscales the background image until it just covers the preview', async () => {
+    const { app, session } = await startEditor();
+
+    await session.setBackgroundImage(await app.pickPhoto({ width: 1200, height: 600 }));
+
+    expect(getImages(session).backgroundImage!.height()).toBe(THUMBNAIL_LONG_EDGE);
+  });
+
+  it('reports a failed render', async () => {
+    const { app, session } = await startEditor();
+    app.pixelWorker.failingTaskNames.add('paintTiles');
+
+    session.applyStroke(ERASE_STROKE);
+    await app.pixelWorker.waitUntilIdle();
+
+    expect(session.getSnapshot().hasPreviewFailed).toBe(true);
+  });
+
+  it('retries a failed render on the next change', async () => {
+    const { app, session } = await startEditor();
+    app.pixelWorker.failingTaskNames.add('paintTiles');
+    session.applyStroke(ERASE_STROKE);
+    await app.pixelWorker.waitUntilIdle();
+    app.pixelWorker.failingTaskNames.clear();
+
+    session.updateDoc(setBrightness(10));
+    await app.pixelWorker.waitUntilIdle();
+
+    expect(session.getSnapshot().hasPreviewFailed).toBe(false);
+    expect(getAlpha(getImages(session).subject.cutout, CENTER)).toBe(0);
+  });
+});
+
+describe('pixel work', () => {
+  async function recordTaskNames(change: (session: EditorSession) => void) {
+    const { app, session } = await startEditor();
+    session.updateDoc(enableOutline);
+    session.setDetailRegion(DETAIL_REGION);
+    await session.setBackgroundImage(await app.pickPhoto());
+    createStrokes(10).forEach(session.applyStroke);
+    await session.waitUntilIdle();
+    app.pixelWorker.taskNames.length = 0;
+    change(session);
+    await session.waitUntilIdle();
+    return app.pixelWorker.taskNames;
+  }
+
+  function undoStrokes(strokeCount: number) {
+    return (session: EditorSession) => {
+      for (let undoCount = 0; undoCount < strokeCount; undoCount++) session.undo();
+    };
+  }
+
+  it('is not needed for a doc change', async () => {
+    expect(await recordTaskNames((session) => session.updateDoc(setBrightness(10)))).toEqual([]);
+  });
+
+  it('is not needed for an equal detail region', async () => {
+    const region = structuredClone(DETAIL_REGION);
+
+    expect(await recordTaskNames((session) => session.setDetailRegion(region))).toEqual([]);
+  });
+
+  it('includes no painting for the undo of recent strokes', async () => {
+    expect(await recordTaskNames(undoStrokes(5))).not.toContain('paintTiles');
+  });
+
+  it('is the same for a burst of undos as for the undo of one stroke', async () => {
+    expect(await recordTaskNames(undoStrokes(5))).toEqual(await recordTaskNames(undoStrokes(1)));
+  });
+});
+
+describe('Skia images', () => {
+  async function startBusyEditor() {
+    const { app, draftId, session } = await startEditor();
+    session.updateDoc(enableOutline);
+    session.setDetailRegion(DETAIL_REGION);
+    await session.removeBackground();
+    await session.setBackgroundImage(await app.pickPhoto());
+    await session.setPreviewLongEdge(500);
+    await session.readContent(async () => {});
+    session.updateDoc((doc) => ({ ...doc, background: { ...doc.background, kind: 'blur' } }));
+    await app.advanceClock(1000);
+    session.applyStroke(ERASE_STROKE);
+    expect(app.pixelWorker.getLiveImages()).not.toHaveLength(0);
+    return { app, draftId, session };
+  }
+
+  it.each(['close', 'closeWithoutSaving'] as const)('are all disposed of by %s', async (method) => {
+    const { app, session } = await startBusyEditor();
+
+    await session[method]();
+    await app.pixelWorker.waitUntilIdle();
+
+    expect(app.pixelWorker.getLiveImages()).toHaveLength(0);
+  });
+
+  it('are not created by calls after close', async () => {
+    const { app, session } = await startEditor();
+    await session.close();
+
+    session.applyStroke(ERASE_STROKE);
+    session.setDetailRegion(DETAIL_REGION);
+    await session.setPreviewLongEdge(500);
+
+    expect(app.pixelWorker.getLiveImages()).toHaveLength(0);
+  });
+
+  it('are all disposed of when the open draft is deleted', async () => {
+    const { app, draftId } = await startBusyEditor();
+
+    await app.library.deleteDraft(draftId);
+    await app.pixelWorker.waitUntilIdle();
+
+    expect(app.pixelWorker.getLiveImages()).toHaveLength(0);
+  });
+
+  it('are all disposed of when opening fails', async () => {
+    const app = await startApp();
+    app.pixelWorker.failingTaskNames.add('renderSubjectImages');
+
+    await expect(app.openNewDraft()).rejects.toThrow('Simulated failure');
+
+    expect(app.pixelWorker.getLiveImages()).toHaveLength(0);
+  });
+
+  it('stay alive until the last caller closes the session', async () => {
+    const { app, draftId, session } = await startEditor();
+    const secondSession = await app.library.openDraft(draftId);
+
+    await session.close();
+
+    expect(isDisposed(getImages(secondSession).subject.cutout)).toBe(false);
+  });
+
+  it('stay alive exactly while their preview is retained', async () => {
+    const { session } = await startEditor();
+    const { images, retain } = session.getSnapshot().preview;
+    const releaseImages = retain();
+    session.applyStroke(ERASE_STROKE);
+    await session.close();
+
+    expect(isDisposed(images.subject.cutout)).toBe(false);
+    releaseImages();
+    expect(isDisposed(images.subject.cutout)).toBe(true);
+  });
+
+  it('stay alive for an export that outlasts the session', async () => {
+    const { session } = await startEditor();
+
+    const pixel = await session.readContent(async ({ source }) => {
+      await session.close();
+      return getPixel(readSkiaImage(source), CENTER);
+    });
+
+    expect(pixel).toEqual(SOURCE_COLOR);
+  });
+
+  it('exclude the full-size source in the background', async () => {
+    const app = await startApp();
+    await app.openNewDraft(LARGE_SIZE);
+
+    app.appState.setStatus('background');
+    await app.pixelWorker.waitUntilIdle();
+
+    const widths = app.pixelWorker.getLiveImages().map((image) => image.width());
+    expect(Math.max(...widths)).toBe(THUMBNAIL_LONG_EDGE);
+  });
+
+  it('are decoded again for the first stroke after the background', async () => {
+    const { app, session } = await startEditor();
+    app.appState.setStatus('background');
+    await app.pixelWorker.waitUntilIdle();
+    app.appState.setStatus('active');
+
+    session.applyStroke(ERASE_STROKE);
+    await session.waitUntilIdle();
+
+    expect(getAlpha(getImages(session).subject.cutout, CENTER)).toBe(0);
+  });
+});
