@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { LicenseId } from '@/features/settings/config/licenses';
 import type { PickedPhoto } from '@/services/interfaces';
 
 export type TabParamList = {
@@ -19,7 +20,10 @@ export type RootStackParamList = {
   Editor: { draftId: string; autoRemove?: boolean };
   Export: { draftId: string };
   Batch: undefined;
+  /** `discardsBatchOnExit` is set for a batch that exists only to export selected drafts. */
+  BatchExport: { discardsBatchOnExit: boolean };
   About: undefined;
+  License: { licenseId: LicenseId };
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -1,3 +1,4 @@
+import { parseJson } from '@/core/json';
 import { settingsSchema, type Settings } from '@/core/settings';
 
 import type { KeyValueStorage } from './interfaces';
@@ -7,11 +8,8 @@ export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 /** Resolves to the defaults when the stored value is missing or unreadable. */
 export async function readSettings(storage: KeyValueStorage): Promise<Settings> {
-  try {
-    return settingsSchema.parse(JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? '{}'));
-  } catch {
-    return DEFAULT_SETTINGS;
-  }
+  const text = await storage.getItem(SETTINGS_KEY).catch(() => null);
+  return parseJson(text ?? '', settingsSchema) ?? DEFAULT_SETTINGS;
 }
 
 export function writeSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {

@@ -38,7 +38,7 @@ export function Dialog<ActionId extends string>({
       <AppText variant="subtitle" color="textSecondary" align="center">
         {message}
       </AppText>
-      <DialogActions actions={actions} onSelect={onClose} />
+      <DialogActions<ActionId> actions={actions} onSelect={onClose} />
     </DialogFrame>
   );
 }

@@ -1,0 +1,148 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CheckmarkBadge } from '@/components/CheckmarkBadge';
+import { Icon, type IconName } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { COLORS } from '@/constants/colors';
+import { RADII } from '@/constants/radii';
+import { SHADOWS } from '@/constants/shadows';
+import { SPACING } from '@/constants/spacing';
+import type { StoragePath } from '@/services/interfaces';
+
+import { BADGES, type BadgeId } from '../config/badges';
+import { Thumbnail } from './Thumbnail';
+
+const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
+const CHECKMARK_SIZE = 24;
+const BADGE_INSET = 6;
+
+export interface TileContent {
+  title: string;
+  detail?: string;
+  thumbnailPath?: StoragePath;
+  /** Shown when there is no `thumbnailPath`. */
+  placeholderIcon?: IconName;
+  badgeId?: BadgeId | null;
+}
+
+interface TileProps extends TileContent {
+  accessibilityRole?: 'button' | 'checkbox' | 'radio';
+  /** Undefined when the tile is not selectable. */
+  isSelected?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+function StateBadge({ badgeId }: { badgeId: BadgeId }): ReactElement {
+  const { label, icon, fill, content } = BADGES[badgeId];
+  return (
+    <View style={[styles.badge, { backgroundColor: COLORS[fill] }]}>
+      <Icon name={icon} size={12} color={content} />
+      <AppText variant="tiny" weight="semibold" color={content} isCompact style={styles.badgeLabel}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function Tile({
+  title,
+  detail,
+  thumbnailPath,
+  placeholderIcon = 'image',
+  badgeId = null,
+  accessibilityRole,
+  isSelected,
+  onPress,
+  onLongPress,
+}: TileProps): ReactElement {
+  const labelParts = [title, detail, badgeId === null ? undefined : BADGES[badgeId].label];
+  return (
+    <Touchable
+      accessibilityRole={accessibilityRole}
+      accessibilityLabel={labelParts.filter((part) => part !== undefined).join(', ')}
+      aria-checked={isSelected}
+      accessibilityActions={onLongPress === undefined ? undefined : LONG_PRESS_ACTIONS}
+      onAccessibilityAction={onLongPress}
+      isDisabled={onPress === undefined}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.tile}
+    >
+      <View style={styles.picture}>
+        {thumbnailPath === undefined ? (
+          <Icon name={placeholderIcon} size={32} color="iconIdle" />
+        ) : (
+          <Thumbnail path={thumbnailPath} />
+        )}
+        {badgeId !== null && <StateBadge badgeId={badgeId} />}
+        {isSelected === false && <View style={[styles.selectionMark, styles.emptyMark]} />}
+        {isSelected === true && (
+          <CheckmarkBadge size={CHECKMARK_SIZE} style={styles.selectionMark} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <AppText variant="caption" isCompact>
+          {title}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="small" color="textSecondary" isCompact>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {isSelected === true && <View style={styles.selectionBorder} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: RADII.lg, backgroundColor: COLORS.surface, boxShadow: SHADOWS.tile },
+  picture: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: RADII.lg,
+    borderTopRightRadius: RADII.lg,
+    backgroundColor: COLORS.surfaceMuted,
+    overflow: 'hidden',
+  },
+  text: { padding: SPACING.sm },
+  badge: {
+    position: 'absolute',
+    left: BADGE_INSET,
+    bottom: BADGE_INSET,
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADII.full,
+    boxShadow: SHADOWS.control,
+  },
+  badgeLabel: { flexShrink: 1 },
+  selectionMark: {
+    position: 'absolute',
+    top: BADGE_INSET,
+    right: BADGE_INSET,
+    borderWidth: 2,
+    borderColor: COLORS.surface,
+    boxShadow: SHADOWS.control,
+  },
+  emptyMark: {
+    width: CHECKMARK_SIZE,
+    height: CHECKMARK_SIZE,
+    borderRadius: RADII.full,
+    backgroundColor: COLORS.sheetScrim,
+  },
+  selectionBorder: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: COLORS.primary,
+    borderRadius: RADII.lg,
+  },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { COLORS } from '@/constants/colors';
+import { RADII } from '@/constants/radii';
+import { SPACING } from '@/constants/spacing';
+
+interface SettingsRowProps {
+  icon: IconName;
+  label: string;
+  description?: string;
+  value?: string;
+  /** Makes the whole row a switch. */
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+export function SettingsRow({
+  icon,
+  label,
+  description,
+  value,
+  isChecked,
+  isDestructive = false,
+  onPress,
+}: SettingsRowProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityRole={isChecked === undefined ? 'button' : 'switch'}
+      accessibilityLabel={value === undefined ? label : `${label}, ${value}`}
+      accessibilityHint={description}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.iconSquare, isDestructive && styles.destructiveIconSquare]}>
+        <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
+      </View>
+      <View style={styles.text}>
+        <AppText weight="semibold" color={isDestructive ? 'danger' : 'textPrimary'}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="small" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      <View aria-hidden style={styles.accessory}>
+        {value !== undefined && (
+          <AppText variant="label" color="primaryDark" isCompact>
+            {value}
+          </AppText>
+        )}
+        {isChecked === undefined ? (
+          <Icon name="chevron-right" color="iconSubtle" />
+        ) : (
+          <Switch
+            value={isChecked}
+            trackColor={{ false: COLORS.illustration, true: COLORS.primary }}
+            thumbColor={COLORS.surface}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  iconSquare: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.lg,
+    backgroundColor: COLORS.primaryTint,
+  },
+  destructiveIconSquare: { backgroundColor: COLORS.dangerTint },
+  text: { flex: 1, gap: 2, marginLeft: SPACING.md, marginRight: SPACING.sm },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, pointerEvents: 'none' },
+});
