@@ -138,3 +138,7 @@ export const DEFAULT_DOC: EditDoc = {
   outline: { isEnabled: false, color: '#FFFFFF', width: 40 },
   edge: { erosion: 0, feather: 0 },
 };
+
+export function updateBackground(doc: EditDoc, changes: Partial<Background>): EditDoc {
+  return { ...doc, background: { ...doc.background, ...changes } };
+}

@@ -1,4 +1,4 @@
-import type { CropRatio, EditDoc, Layer } from './editDoc';
+import { DEFAULT_DOC, type CropRatio, type EditDoc, type Layer } from './editDoc';
 import { snapSizeToRatio } from './geometry/crop';
 import { getLayerSceneRect, type LayerSizes } from './geometry/layer';
 import {
@@ -74,7 +74,10 @@ function moveLayersWithSubject(doc: EditDoc, previousDoc: EditDoc, sourceSize: S
 }
 
 /** Downscales and moves `layer` as little as possible so that the crop does not clip it. */
-function moveLayerInsideCrop(layer: Layer, { doc, sourceSize, layerSizes }: Composition): Layer {
+export function moveLayerInsideCrop(
+  layer: Layer,
+  { doc, sourceSize, layerSizes }: Composition,
+): Layer {
   const cropRect = getCropRect(doc.crop, sourceSize);
   const contentSize = layerSizes[layer.id];
   const maxScale = getContainScale(
@@ -86,6 +89,11 @@ function moveLayerInsideCrop(layer: Layer, { doc, sourceSize, layerSizes }: Comp
   const rectInCrop = { ...sceneRect, ...subtractPoints(sceneRect, cropRect) };
   const offset = subtractPoints(moveRectInside(rectInCrop, cropRect), rectInCrop);
   return translateTransform(scaledLayer, offset, sourceSize);
+}
+
+function moveLayersInsideCrop(composition: Composition): EditDoc {
+  const { doc } = composition;
+  return { ...doc, layers: doc.layers.map((layer) => moveLayerInsideCrop(layer, composition)) };
 }
 
 /**
@@ -153,8 +161,14 @@ export function fitSubject(composition: Composition, options: FitOptions): EditD
   const outputFrame = getFitFrame(unscaled, options);
   const sceneFrame = convertOutputRectToScene(outputFrame, unscaled.doc, unscaled.sourceSize);
   const doc = applyFrame(unscaled, sceneFrame, options.ratio);
-  const layers = doc.layers.map((layer) => moveLayerInsideCrop(layer, { ...composition, doc }));
-  return { ...doc, layers };
+  return moveLayersInsideCrop({ ...composition, doc });
+}
+
+/** Shows the whole photo again, with the subject unmoved. */
+export function resetFraming(composition: Composition): EditDoc {
+  const { crop, subjectTransform } = DEFAULT_DOC;
+  const doc = { ...resetSubjectScale(composition), crop, subjectTransform };
+  return moveLayersInsideCrop({ ...composition, doc });
 }
 
 /** Returns the options that keep the proportions of the doc's output. */

@@ -38,16 +38,16 @@ function getFrontZ(doc: EditDoc): number {
   return doc.layers.reduce((frontZ, layer) => Math.max(frontZ, layer.z), -1);
 }
 
-function appendLayer(doc: EditDoc, layer: Layer): EditDoc {
+export function appendLayer(doc: EditDoc, layer: Layer): EditDoc {
   return { ...doc, layers: [...doc.layers, layer] };
 }
 
-/** Adds a layer that is centered in the crop, sized to it and unrotated on screen. */
-function addLayer(
+/** Returns a layer that is centered in the crop, sized to it and unrotated on screen. */
+function createLayer(
   doc: EditDoc,
   sourceSize: Size,
   content: Pick<Layer, 'id' | 'type' | 'hasLettering'> & Partial<Layer>,
-): EditDoc {
+): Layer {
   const cropRect = getCropRect(doc.crop, sourceSize);
   const layer: Layer = {
     ...normalizePoint(getRectCenter(cropRect), sourceSize),
@@ -65,11 +65,11 @@ function addLayer(
     isBehindSubject: false,
     ...content,
   };
-  return appendLayer(doc, reorientLayer(layer, IDENTITY_ORIENTATION, doc));
+  return reorientLayer(layer, IDENTITY_ORIENTATION, doc);
 }
 
-export function addTextLayer(doc: EditDoc, sourceSize: Size, content: TextLayerContent): EditDoc {
-  return addLayer(doc, sourceSize, { ...content, type: 'text', hasLettering: true });
+export function createTextLayer(doc: EditDoc, sourceSize: Size, content: TextLayerContent): Layer {
+  return createLayer(doc, sourceSize, { ...content, type: 'text', hasLettering: true });
 }
 
 export function addStickerLayer(
@@ -77,7 +77,7 @@ export function addStickerLayer(
   sourceSize: Size,
   content: StickerLayerContent,
 ): EditDoc {
-  return addLayer(doc, sourceSize, { ...content, type: 'sticker' });
+  return appendLayer(doc, createLayer(doc, sourceSize, { ...content, type: 'sticker' }));
 }
 
 export function updateLayer(doc: EditDoc, layerId: string, changes: Partial<Layer>): EditDoc {

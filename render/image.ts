@@ -11,7 +11,7 @@ import {
 import type { Matrix, Rect, Size } from '@/core/geometry/types';
 
 import { runInDisposalScope } from './disposal';
-import { AlphaType, ColorType, FilterMode, MipmapMode, TileMode, type SkiaApi } from './skia';
+import { FilterMode, MipmapMode, TileMode, type SkiaApi } from './skia';
 
 export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
@@ -110,26 +110,5 @@ export function createImageShader(
       MipmapMode.Linear,
       matrix,
     );
-  });
-}
-
-/** Returns one alpha byte per pixel, in row-major order. */
-export function readAlphaBytes(image: SkImage): Uint8Array {
-  const size = getImageSize(image);
-  const info = { ...size, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
-  const bytes = image.readPixels(0, 0, info);
-  if (bytes === null) {
-    throw new Error(`readPixels failed (width ${size.width}, height ${size.height})`);
-  }
-  return bytes as Uint8Array;
-}
-
-export function createAlphaImage(skia: SkiaApi, alphaBytes: Uint8Array, size: Size): SkImage {
-  return runInDisposalScope((disposeLater) => {
-    const { width, height } = size;
-    const info = { width, height, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
-    const image = skia.Image.MakeImage(info, disposeLater(skia.Data.fromBytes(alphaBytes)), width);
-    if (image === null) throw new Error(`MakeImage failed (width ${width}, height ${height})`);
-    return image;
   });
 }

@@ -4,8 +4,7 @@ import { snapSizeToRatio } from '../geometry/crop';
 import { getLongEdge, limitLongEdge } from '../geometry/rect';
 import { getOutputSize } from '../geometry/scene';
 import type { Size } from '../geometry/types';
-import type { ImageFormat } from '../settings';
-import type { ExportPlan, ExportPreset } from './types';
+import type { CustomExportTarget, ExportPlan, ExportPreset, ExportTarget } from './types';
 
 const WHITE = '#FFFFFF';
 const STICKER_OUTLINE_WIDTH = 45;
@@ -17,8 +16,7 @@ export function supportsJpeg(doc: EditDoc): boolean {
 export function createCustomPlan(
   doc: EditDoc,
   sourceSize: Size,
-  format: ImageFormat,
-  maxLongEdge: number | null,
+  { format, maxLongEdge }: CustomExportTarget,
 ): ExportPlan {
   return {
     doc,
@@ -42,7 +40,7 @@ function applyPresetBackground(doc: EditDoc, preset: ExportPreset): EditDoc {
   return isWhite ? { ...doc, background: { ...doc.background, kind: 'color', color: WHITE } } : doc;
 }
 
-export function createPresetPlan(composition: Composition, preset: ExportPreset): ExportPlan {
+function createPresetPlan(composition: Composition, preset: ExportPreset): ExportPlan {
   const { sourceSize } = composition;
   const { ratio, fill, anchorsCroppedSubject, maxFileSizeBytes } = preset;
   const doc = fitSubject(
@@ -54,4 +52,10 @@ export function createPresetPlan(composition: Composition, preset: ExportPreset)
   const maxSize = limitLongEdge(preset.size, Math.min(unscaledLongEdge, getLongEdge(sourceSize)));
   const size = snapSizeToRatio(maxSize, ratio, maxSize);
   return { doc, size, format: supportsJpeg(doc) ? 'jpeg' : 'png', maxFileSizeBytes };
+}
+
+export function createExportPlan(composition: Composition, target: ExportTarget): ExportPlan {
+  return target.kind === 'custom'
+    ? createCustomPlan(composition.doc, composition.sourceSize, target)
+    : createPresetPlan(composition, target.preset);
 }

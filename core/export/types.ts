@@ -21,9 +21,13 @@ export interface ExportPreset {
   maxFileSizeBytes: number | null;
 }
 
-export type ExportTarget =
-  | { kind: 'custom'; format: ImageFormat; maxLongEdge: number | null }
-  | { kind: 'preset'; preset: ExportPreset };
+export interface CustomExportTarget {
+  kind: 'custom';
+  format: ImageFormat;
+  maxLongEdge: number | null;
+}
+
+export type ExportTarget = CustomExportTarget | { kind: 'preset'; preset: ExportPreset };
 
 /** What an export draws and how it is encoded. */
 export interface ExportPlan {

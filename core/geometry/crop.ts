@@ -13,6 +13,9 @@ import {
 import { clamp } from './scalar';
 import type { Point, Rect, Size } from './types';
 
+/** In source pixels. */
+export const MIN_CROP_LENGTH = 32;
+
 /** Width and height of each fixed ratio in lowest terms, as displayed when it is selected. */
 export const CROP_RATIO_SIZES: Record<Exclude<CropRatio, 'free'>, Size> = {
   '1:1': { width: 1, height: 1 },

@@ -118,6 +118,12 @@ export function getContainScale(content: Size, container: Size): number {
   return Math.min(container.width / content.width, container.height / content.height);
 }
 
+/** Returns the largest rect with the proportions of `content` that is centered in `container`. */
+export function getContainedRect(content: Size, container: Size): Rect {
+  const size = scaleSize(content, getContainScale(content, container));
+  return createCenteredRect(getRectCenter(createRectFromSize(container)), size);
+}
+
 /** Returns the smallest scale at which `content` covers `container`. */
 export function getCoverScale(content: Size, container: Size): number {
   return Math.max(container.width / content.width, container.height / content.height);

@@ -17,6 +17,7 @@ import type { Matrix, Point, Rect, Size } from './types';
 const MAX_OUTLINE_WIDTH = 0.07;
 const DROP_SHADOW_OFFSET = { x: 0.012, y: 0.022 };
 const DROP_SHADOW_SIGMA = { minimum: 0.002, maximum: 0.04 };
+const GROUND_SHADOW_WIDTH = 0.92;
 const GROUND_SHADOW_HEIGHT = 0.09;
 const GROUND_SHADOW_SIGMA = { minimum: 0.004, maximum: 0.04 };
 
@@ -50,12 +51,13 @@ export function getShadowGeometry(shadow: Shadow, subjectRect: Rect): ShadowGeom
       1,
       (GROUND_SHADOW_HEIGHT * subjectRect.width) / subjectRect.height,
     );
+    const center = getRectCenter(subjectRect);
     const bottom = subjectRect.y + subjectRect.height;
     return {
       matrix: composeMatrices(
-        createTranslationMatrix(0, -getRectCenter(subjectRect).y),
-        createScaleMatrix(1, heightScale),
-        createTranslationMatrix(0, bottom - (heightScale * subjectRect.height) / 6),
+        createTranslationMatrix(-center.x, -center.y),
+        createScaleMatrix(GROUND_SHADOW_WIDTH, heightScale),
+        createTranslationMatrix(center.x, bottom - (heightScale * subjectRect.height) / 6),
       ),
       sigma: interpolate(minimum, maximum, shadow.softness / 100) * subjectRect.width,
     };

@@ -1,11 +1,12 @@
 'worklet';
 
+import { createRectFromSize } from '@/core/geometry/rect';
 import type { Size } from '@/core/geometry/types';
 import type { ImageFormat } from '@/core/settings';
 
 import { runInDisposalScope } from '../disposal';
 import { renderImageOnGpu } from '../image';
-import { drawSceneAtSize } from '../scene/drawScene';
+import { drawSceneInRect } from '../scene/drawScene';
 import type { Scene } from '../scene/types';
 import { EncodedImageFormat, type SkiaApi } from '../skia';
 
@@ -19,7 +20,10 @@ export function encodeScene(
   return runInDisposalScope((disposeLater) => {
     const image = renderImageOnGpu(skia, size, (canvas) => {
       if (format === 'jpeg') canvas.clear(skia.Color('white'));
-      drawSceneAtSize(skia, canvas, scene, size);
+      drawSceneInRect(skia, canvas, scene, createRectFromSize(size), {
+        pixelRatio: 1,
+        sampling: 'exact',
+      });
     });
     const encodedFormat = format === 'jpeg' ? EncodedImageFormat.JPEG : EncodedImageFormat.PNG;
     return disposeLater(image).encodeToBytes(encodedFormat, 100);

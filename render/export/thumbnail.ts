@@ -1,11 +1,11 @@
 'worklet';
 
-import { limitLongEdge } from '@/core/geometry/rect';
+import { createRectFromSize, limitLongEdge } from '@/core/geometry/rect';
 import { getOutputSize } from '@/core/geometry/scene';
 
 import { runInDisposalScope } from '../disposal';
 import { renderRasterImage } from '../image';
-import { drawSceneAtSize } from '../scene/drawScene';
+import { drawSceneInRect } from '../scene/drawScene';
 import type { Scene } from '../scene/types';
 import { EncodedImageFormat, type SkiaApi } from '../skia';
 
@@ -17,7 +17,10 @@ export function encodeThumbnail(skia: SkiaApi, scene: Scene): Uint8Array {
   const size = limitLongEdge(outputSize, THUMBNAIL_LONG_EDGE);
   return runInDisposalScope((disposeLater) => {
     const image = renderRasterImage(skia, size, (canvas) =>
-      drawSceneAtSize(skia, canvas, scene, size),
+      drawSceneInRect(skia, canvas, scene, createRectFromSize(size), {
+        pixelRatio: 1,
+        sampling: 'mipmapped',
+      }),
     );
     return disposeLater(image).encodeToBytes(EncodedImageFormat.PNG, 100);
   });

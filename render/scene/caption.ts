@@ -13,6 +13,9 @@ import type { SceneResources } from './types';
 // Lengths are in layer units.
 const FONT_SIZE = 110;
 const WRAP_WIDTH = 880;
+const UNBOUNDED_WIDTH = 1_000_000;
+/** Skia rounds a layout width down, which would wrap a line of exactly that width. */
+const ROUNDING_MARGIN = 2;
 const HORIZONTAL_PADDING = 40;
 const VERTICAL_PADDING = 16;
 const PLATE_RADIUS = 28;
@@ -44,10 +47,10 @@ function layOutCaption(
   const paragraph = builder.build();
   builder.dispose();
 
-  paragraph.layout(WRAP_WIDTH);
-  const width = Math.max(paragraph.getLongestLine(), paragraph.getMinIntrinsicWidth());
-  // The extra unit keeps rounding from wrapping the longest line.
-  paragraph.layout(Math.ceil(width) + 1);
+  // `getMinIntrinsicWidth` is the longest word only after a layout that breaks no word.
+  paragraph.layout(UNBOUNDED_WIDTH);
+  paragraph.layout(Math.max(WRAP_WIDTH, paragraph.getMinIntrinsicWidth() + ROUNDING_MARGIN));
+  paragraph.layout(paragraph.getLongestLine() + ROUNDING_MARGIN);
   return paragraph;
 }
 

@@ -7,14 +7,8 @@ import { getOutlineWidth } from '@/core/geometry/subject';
 import type { Point } from '@/core/geometry/types';
 
 import type { SubjectImages } from '../cutout/types';
-import {
-  createAlphaImage,
-  drawImageInRect,
-  drawTransformed,
-  getImageToRectMatrix,
-  readAlphaBytes,
-  renderRasterImage,
-} from '../image';
+import { drawImageInRect, drawTransformed, getImageToRectMatrix } from '../image';
+import { createImageFromBytes, renderPixelBytes } from '../mask/pixels';
 import type { SkiaApi } from '../skia';
 import type { DistanceField } from './types';
 
@@ -33,14 +27,12 @@ export function renderDistanceField(
   const scale = FIELD_LONG_EDGE / getLongEdge(sourceRect);
   const size = scaleSize(sourceRect, scale);
 
-  const silhouette = renderRasterImage(skia, size, (canvas) => {
+  const alphaBytes = renderPixelBytes(skia, size, 'alpha', (canvas) => {
     drawTransformed(canvas, invertMatrix(getImageToRectMatrix(size, sourceRect)), () => {
       drawImageInRect(canvas, subject.cutout, subject.sourceRect, null);
     });
   });
-  const alphaBytes = readAlphaBytes(silhouette);
-  silhouette.dispose();
 
-  const image = createAlphaImage(skia, computeDistanceField(alphaBytes, size, range * scale), size);
-  return { image, sourceRect, range };
+  const field = computeDistanceField(alphaBytes, size, range * scale);
+  return { image: createImageFromBytes(skia, field, size, 'alpha'), sourceRect, range };
 }

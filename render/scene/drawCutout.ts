@@ -12,6 +12,7 @@ import { drawStrokeCoverage } from '../mask/drawStroke';
 import { BlendMode, ClipOp, FilterMode } from '../skia';
 import { createSubjectColorFilter } from './colorFilter';
 import type { DrawContext } from './context';
+import { createDownscaleShader } from './downscale';
 import { createEdgeFilter, getEdgeDepth } from './edge';
 import { applySharpness } from './sharpness';
 
@@ -29,18 +30,22 @@ function drawAdjustedImage(
   paint.setBlendMode(blendMode);
   paint.setColorFilter(createSubjectColorFilter(context));
 
-  const showsPixels =
-    image.width() >= sourceRect.width &&
-    pixelScale * doc.subjectTransform.scale >= MIN_NEAREST_SAMPLING_SCALE;
+  const imageScale = image.width() / sourceRect.width;
+  const downscaleFactor = imageScale / (pixelScale * doc.subjectTransform.scale);
+  const downscalesExactly = context.sampling === 'exact' && downscaleFactor > 1;
+  const showsPixels = imageScale >= 1 && downscaleFactor <= 1 / MIN_NEAREST_SAMPLING_SCALE;
   // Border pixels are extended by `margin`, so the edge filter leaves the photo's border intact.
   const margin = BLUR_EXTENT_IN_SIGMAS * getEdgeDepth(context);
-  if (!showsPixels && margin === 0 && doc.adjust.sharpness === 0) {
+  if (!showsPixels && !downscalesExactly && margin === 0 && doc.adjust.sharpness === 0) {
     drawImageInRect(canvas, image, sourceRect, paint);
     return;
   }
   const filterMode = showsPixels ? FilterMode.Nearest : FilterMode.Linear;
-  const shader = disposeLater(createImageShader(skia, image, sourceRect, filterMode));
-  paint.setShader(applySharpness(context, shader));
+  const mipmappedShader = disposeLater(createImageShader(skia, image, sourceRect, filterMode));
+  const shader = downscalesExactly
+    ? createDownscaleShader(context, image, sourceRect, downscaleFactor)
+    : mipmappedShader;
+  paint.setShader(applySharpness(context, shader, mipmappedShader));
   canvas.drawRect(inflateRect(sourceRect, margin), paint);
 }
 

@@ -4,7 +4,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { createRectFromSize } from '@/core/geometry/rect';
 import { getOutputSize } from '@/core/geometry/scene';
-import type { Size } from '@/core/geometry/types';
+import type { Rect } from '@/core/geometry/types';
 import { sortLayersByDrawOrder } from '@/core/layers';
 
 import { runInDisposalScope } from '../disposal';
@@ -36,16 +36,18 @@ export function drawScene(
   });
 }
 
-/** Draws the whole output so that it exactly fills `pixelSize`. */
-export function drawSceneAtSize(
+/** Draws the whole output so that it exactly fills `rect`, whose unit is `pixelRatio` pixels. */
+export function drawSceneInRect(
   skia: SkiaApi,
   canvas: SkCanvas,
   scene: Scene,
-  pixelSize: Size,
+  rect: Rect,
+  { pixelRatio, sampling }: { pixelRatio: number; sampling: SceneOptions['sampling'] },
 ): void {
   const outputSize = getOutputSize(scene.doc, scene.images.sourceSize);
-  const outputToPixels = getImageToRectMatrix(outputSize, createRectFromSize(pixelSize));
-  drawTransformed(canvas, outputToPixels, () => {
-    drawScene(skia, canvas, scene, { pixelScale: outputToPixels.scaleX, includesGradient: true });
+  const outputToRect = getImageToRectMatrix(outputSize, rect);
+  const pixelScale = outputToRect.scaleX * pixelRatio;
+  drawTransformed(canvas, outputToRect, () => {
+    drawScene(skia, canvas, scene, { pixelScale, sampling, includesGradient: true });
   });
 }

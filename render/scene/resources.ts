@@ -4,7 +4,9 @@ import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
 import type { SceneCatalog } from '@/core/catalog';
 
+import { compileShader } from '../mask/shading';
 import type { SkiaApi } from '../skia';
+import { DOWNSCALE_SHADER_SOURCE } from './downscale';
 import { SHARPNESS_SHADER_SOURCE } from './sharpness';
 import type { SceneResources } from './types';
 
@@ -13,7 +15,7 @@ export function createSceneResources(
   catalog: SceneCatalog,
   fontProvider: SkTypefaceFontProvider,
 ): SceneResources {
-  const sharpnessShader = skia.RuntimeEffect.Make(SHARPNESS_SHADER_SOURCE);
-  if (sharpnessShader === null) throw new Error('SHARPNESS_SHADER_SOURCE failed to compile');
-  return { catalog, fontProvider, sharpnessShader };
+  const sharpnessShader = compileShader(skia, SHARPNESS_SHADER_SOURCE);
+  const downscaleShader = compileShader(skia, DOWNSCALE_SHADER_SOURCE);
+  return { catalog, fontProvider, sharpnessShader, downscaleShader };
 }

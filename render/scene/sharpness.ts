@@ -14,6 +14,7 @@ const MAX_SHARPEN_GAIN = 2;
 /** An unsharp mask over a disk, sampled along a golden-angle spiral. Alpha passes through. */
 export const SHARPNESS_SHADER_SOURCE = `
 uniform shader image;
+uniform shader mipmappedImage;
 uniform float radius;
 uniform float gain;
 
@@ -28,7 +29,7 @@ half4 main(float2 position) {
     float angle = float(index) * GOLDEN_ANGLE / 2;
     float sampleRadius = radius * sqrt((float(index) + 0.5) / float(SAMPLE_PAIR_COUNT));
     float2 offset = sampleRadius * float2(cos(angle), sin(angle));
-    sum += image.eval(position + offset) + image.eval(position - offset);
+    sum += mipmappedImage.eval(position + offset) + mipmappedImage.eval(position - offset);
   }
   float3 color = center.rgb / center.a;
   float3 blurredColor = sum.rgb / sum.a;
@@ -36,13 +37,20 @@ half4 main(float2 position) {
 }`;
 
 /** Wraps the source-space `imageShader` in the doc's sharpness. A gain of -1 is a plain blur. */
-export function applySharpness(context: DrawContext, imageShader: SkShader): SkShader {
+export function applySharpness(
+  context: DrawContext,
+  imageShader: SkShader,
+  mipmappedShader: SkShader,
+): SkShader {
   const amount = context.doc.adjust.sharpness / 100;
   if (amount === 0) return imageShader;
   const longEdge = getLongEdge(context.images.sourceSize);
   const radius = longEdge * (amount > 0 ? SHARPEN_RADIUS : -amount * MAX_SOFTEN_RADIUS);
   const gain = amount > 0 ? amount * MAX_SHARPEN_GAIN : -1;
   return context.disposeLater(
-    context.resources.sharpnessShader.makeShaderWithChildren([radius, gain], [imageShader]),
+    context.resources.sharpnessShader.makeShaderWithChildren(
+      [radius, gain],
+      [imageShader, mipmappedShader],
+    ),
   );
 }

@@ -14,6 +14,7 @@ export interface SceneResources {
   /** Holds each caption font under its `fontId` as the family name. */
   fontProvider: SkTypefaceFontProvider;
   sharpnessShader: SkRuntimeEffect;
+  downscaleShader: SkRuntimeEffect;
 }
 
 export interface EffectRequirements {
@@ -62,4 +63,6 @@ export interface SceneOptions {
   pixelScale: number;
   /** False on the editor canvas, where a native view under the canvas draws the gradient. */
   includesGradient: boolean;
+  /** `exact` downscales the subject without moiré, at up to 16 samples per pixel. */
+  sampling: 'mipmapped' | 'exact';
 }

@@ -1,10 +1,11 @@
-import { createCustomPlan, createPresetPlan } from '@/core/export/plan';
+import { createExportPlan } from '@/core/export/plan';
 import type { ExportPlan, ExportTarget } from '@/core/export/types';
 import { createRectFromSize } from '@/core/geometry/rect';
 import { getOutputSize } from '@/core/geometry/scene';
 import { encodeScene } from '@/render/export/encodeScene';
 import { getImageSize } from '@/render/image';
 import { measureComposition } from '@/render/scene/composition';
+import { MAX_DOWNSCALE_FACTOR } from '@/render/scene/downscale';
 import {
   disposeEffectImages,
   getRequiredEffects,
@@ -14,15 +15,9 @@ import type { EffectImages, SceneImages } from '@/render/scene/types';
 
 import type { EditingServices } from '../appServices';
 import type { DraftContent } from '../editor/types';
-import {
-  createSubjectImages,
-  disposeSubjectImages,
-  findSubjectBounds,
-} from '../mask/subjectImages';
+import { findSubjectBounds } from '../mask/subjectBounds';
+import { createSubjectImages, disposeSubjectImages } from '../mask/subjectImages';
 import { runInForeground } from '../foreground';
-
-/** The cutout has this many pixels per output pixel, so the render pass does not soften it. */
-const CUTOUT_OVERSAMPLING = Math.SQRT2;
 
 /** Plans the export of `content`, and returns the plan with the file that Skia encoded. */
 export async function renderExport(
@@ -34,16 +29,11 @@ export async function renderExport(
   const resources = await services.getSceneResources();
   const sourceSize = getImageSize(source);
   const subjectBounds = await findSubjectBounds(pixelWorker, { source, mask });
-  const plan =
-    target.kind === 'custom'
-      ? createCustomPlan(doc, sourceSize, target.format, target.maxLongEdge)
-      : createPresetPlan(
-          measureComposition(skia, resources, doc, { sourceSize, subjectBounds }),
-          target.preset,
-        );
+  const composition = measureComposition(skia, resources, doc, { sourceSize, subjectBounds });
+  const plan = createExportPlan(composition, target);
 
   const outputScale = plan.size.width / getOutputSize(plan.doc, sourceSize).width;
-  const scale = Math.min(1, CUTOUT_OVERSAMPLING * outputScale * plan.doc.subjectTransform.scale);
+  const scale = Math.min(1, MAX_DOWNSCALE_FACTOR * outputScale * plan.doc.subjectTransform.scale);
   const sourceRect = createRectFromSize(sourceSize);
   const subject = await createSubjectImages(pixelWorker, { source, mask, sourceRect, scale });
   let effects: EffectImages | undefined;

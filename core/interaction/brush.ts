@@ -1,0 +1,38 @@
+'worklet';
+
+import { invertMatrix, transformPoint } from '../geometry/matrix';
+import { clamp } from '../geometry/scalar';
+import type { Point, Size } from '../geometry/types';
+import { getSourceToScreenMatrix, type CanvasView } from '../geometry/viewport';
+import type { Stroke } from '../stroke';
+
+// Lengths are in dp.
+export const LOUPE_RADIUS = 56;
+export const LOUPE_MAGNIFICATION = 2;
+const LOUPE_DISTANCE = 104;
+const LOUPE_EDGE_MARGIN = 6;
+
+/** Stored points have this many steps per source pixel, which keeps the history log small. */
+const POINT_PRECISION = 10;
+
+export function convertScreenPointToSource(screenPoint: Point, view: CanvasView): Point {
+  return transformPoint(invertMatrix(getSourceToScreenMatrix(view)), screenPoint);
+}
+
+export function appendStrokePoint(stroke: Stroke, screenPoint: Point, view: CanvasView): Stroke {
+  const sourcePoint = convertScreenPointToSource(screenPoint, view);
+  const x = Math.round(sourcePoint.x * POINT_PRECISION) / POINT_PRECISION;
+  const y = Math.round(sourcePoint.y * POINT_PRECISION) / POINT_PRECISION;
+  const lastPoint = stroke.points.at(-1);
+  if (lastPoint !== undefined && lastPoint[0] === x && lastPoint[1] === y) return stroke;
+  return { ...stroke, points: [...stroke.points, [x, y]] };
+}
+
+/** The loupe is above `pointer`. Near the top it circles to the side that has more room. */
+export function getLoupeCenter(pointer: Point, canvasSize: Size): Point {
+  const margin = LOUPE_RADIUS + LOUPE_EDGE_MARGIN;
+  const y = clamp(pointer.y - LOUPE_DISTANCE, margin, canvasSize.height - margin);
+  const offsetX = Math.sqrt(Math.max(0, LOUPE_DISTANCE ** 2 - (pointer.y - y) ** 2));
+  const x = pointer.x > canvasSize.width / 2 ? pointer.x - offsetX : pointer.x + offsetX;
+  return { x: clamp(x, margin, canvasSize.width - margin), y };
+}

@@ -1,0 +1,61 @@
+import { memo, type ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { COLORS } from '@/constants/colors';
+import { useServices } from '@/context/ServicesProvider';
+import { drawEditorCanvas } from '@/render/canvas/drawEditorCanvas';
+import { recordPicture } from '@/render/canvas/picture';
+
+import type { CanvasState } from '../../hooks/useCanvasState';
+import { useEditor, useEditorState } from '../EditorProvider';
+import { PictureCanvas } from './PictureCanvas';
+
+const REMOVED_AREA_OPACITY = 0.35;
+const SURROUND_COLOR = COLORS.surfaceMuted;
+
+export const SceneCanvas = memo(function SceneCanvas({
+  canvasState,
+}: {
+  canvasState: CanvasState;
+}): ReactElement {
+  const { skia } = useServices();
+  const { previewImages } = useEditor();
+  const resources = useEditorState((state) => state.preview.resources);
+  const { context, view, gesture, releasedStrokes, isComparing } = canvasState;
+  const pixelRatio = PixelRatio.get();
+
+  const originalOpacity = useDerivedValue(() => {
+    const { mode, brush } = context.get();
+    if (isComparing.get()) return 1;
+    return mode === 'brush' && brush.mode === 'restore' ? REMOVED_AREA_OPACITY : 0;
+  });
+
+  const painting = useDerivedValue(() => {
+    const current = gesture.get();
+    return current?.action.kind === 'paint'
+      ? { stroke: current.action.stroke, pointer: current.pointers[0] }
+      : null;
+  });
+
+  const picture = useDerivedValue(() =>
+    recordPicture(skia, view.get().canvasSize, (canvas) => {
+      const images = previewImages.get();
+      if (images === null) return;
+      const live = painting.get();
+      const pendingStrokes = [...images.pendingStrokes, ...releasedStrokes.get()];
+      if (live !== null) pendingStrokes.push(live.stroke);
+      drawEditorCanvas(skia, canvas, {
+        view: view.get(),
+        images: { ...images, pendingStrokes },
+        resources,
+        pixelRatio,
+        surroundColor: SURROUND_COLOR,
+        originalOpacity: originalOpacity.get(),
+        loupeTarget: live?.pointer ?? null,
+      });
+    }),
+  );
+
+  return <PictureCanvas picture={picture} />;
+});

@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+import { Gesture, type GestureTouchEvent, type ManualGesture } from 'react-native-gesture-handler';
+import { runOnUIAsync, scheduleOnRN } from 'react-native-worklets';
+
+import { reducePointerEvent } from '@/core/interaction/reducer';
+import type { InteractionEffect, PointerEvent } from '@/core/interaction/types';
+
+import { useEditor } from '../components/EditorProvider';
+import type { CanvasState } from './useCanvasState';
+
+interface CanvasGesture {
+  recognizer: ManualGesture;
+  /** Ends the gesture in progress and keeps its result. Resolves after its effects have run. */
+  finishGesture(): Promise<void>;
+}
+
+/**
+ * Feeds raw touches to the gesture reducer on the UI thread. The built-in recognizers are not used
+ * because their activation thresholds drop the start of a stroke or pinch.
+ */
+export function useCanvasGesture(
+  canvasState: CanvasState,
+  runEffect: (effect: InteractionEffect) => void,
+): CanvasGesture {
+  const { liveDoc } = useEditor();
+
+  return useMemo(() => {
+    const { context, viewport, gesture, releasedStrokes } = canvasState;
+
+    function dispatchTouches(
+      type: PointerEvent['type'],
+      touches: GestureTouchEvent['changedTouches'],
+    ): void {
+      'worklet';
+      const changedPointers = touches.map(({ id, x, y }) => ({ id, x, y }));
+      const result = reducePointerEvent(
+        { doc: liveDoc.get(), viewport: viewport.get(), gesture: gesture.get() },
+        { type, changedPointers, timeMs: Date.now() },
+        context.get(),
+      );
+      liveDoc.set(result.doc);
+      viewport.set(result.viewport);
+      gesture.set(result.gesture);
+      for (const effect of result.effects) {
+        if (effect.type === 'applyStroke')
+          releasedStrokes.set([...releasedStrokes.get(), effect.stroke]);
+        scheduleOnRN(runEffect, effect);
+      }
+    }
+
+    const recognizer = Gesture.Manual()
+      .withTestId('canvas-gesture')
+      .onTouchesDown((event, stateManager) => {
+        'worklet';
+        dispatchTouches('down', event.changedTouches);
+        stateManager.activate();
+      })
+      .onTouchesMove((event) => {
+        'worklet';
+        dispatchTouches('move', event.changedTouches);
+      })
+      .onTouchesUp((event, stateManager) => {
+        'worklet';
+        dispatchTouches('up', event.changedTouches);
+        if (event.numberOfTouches === 0) stateManager.end();
+      })
+      .onTouchesCancelled((event, stateManager) => {
+        'worklet';
+        dispatchTouches('cancel', event.changedTouches);
+        stateManager.fail();
+      });
+
+    return { recognizer, finishGesture: () => runOnUIAsync(dispatchTouches, 'cancel', []) };
+  }, [canvasState, liveDoc, runEffect]);
+}
