@@ -11,3 +11,12 @@ jest.mock('@shopify/react-native-skia', () =>
 );
 
 require('react-native-reanimated').setUpTests();
+
+// Screens wait for real image decoding and drawing, which is slow on a machine with two cores.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// Real services update the tree on their own schedule, outside any `act` scope. Testing Library
+// still sets the flag for the duration of each `render`, `fireEvent` and `act` call.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
