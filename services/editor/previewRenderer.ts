@@ -25,7 +25,9 @@ export interface PreviewRenderer extends Pick<
   EditorSession,
   'setPreviewLongEdge' | 'setDetailRegion' | 'setAdditionalEffects' | 'waitUntilIdle'
 > {
-  previewStore: StoreApi<Pick<EditorSnapshot, 'preview' | 'hasPreviewFailed'>>;
+  previewStore: StoreApi<
+    Pick<EditorSnapshot, 'preview' | 'isReplayingHistory' | 'hasPreviewFailed'>
+  >;
   dispose(): Promise<void>;
 }
 
@@ -66,6 +68,7 @@ export async function createPreviewRenderer(
   };
   const previewStore = createStore(() => ({
     preview: createPreview(parts, currentMaskEdits, sourceSize, resources),
+    isReplayingHistory: false,
     hasPreviewFailed: false,
   }));
 
@@ -75,9 +78,12 @@ export async function createPreviewRenderer(
   }
 
   function publishPreview(): void {
-    previewStore.setState({
-      preview: createPreview(parts, currentMaskEdits, sourceSize, resources),
-    });
+    const preview = createPreview(parts, currentMaskEdits, sourceSize, resources);
+    const maskId = getLastEntryId(currentMaskEdits);
+    const isMaskShown =
+      parts.maskEdits === currentMaskEdits || preview.images.pendingStrokes.length > 0;
+    const isMaskCached = maskId === null || masks.cache.get(maskId) !== undefined;
+    previewStore.setState({ preview, isReplayingHistory: !isMaskShown && !isMaskCached });
   }
 
   function replaceParts(changes: Partial<PreviewParts>): void {
@@ -148,7 +154,7 @@ export async function createPreviewRenderer(
       await updateDetail();
       previewStore.setState({ hasPreviewFailed: false });
     } catch (error) {
-      previewStore.setState({ hasPreviewFailed: true });
+      previewStore.setState({ isReplayingHistory: false, hasPreviewFailed: true });
       throw error;
     }
   });

@@ -42,6 +42,8 @@ export interface EditorSnapshot {
   /** Failed saves since the last successful one. */
   saveFailureCount: number;
   preview: Preview;
+  /** True while an undo or redo rebuilds the mask from the draft's files, which is slow. */
+  isReplayingHistory: boolean;
   /** True while `preview` lacks an edit because rendering failed. The next change retries. */
   hasPreviewFailed: boolean;
 }

@@ -178,6 +178,28 @@ describe('the preview', () => {
   });
 });
 
+describe('isReplayingHistory', () => {
+  async function recordDuringUndo(strokeCount: number) {
+    const { app, draftId, session } = await startEditor();
+    createStrokes(strokeCount).forEach(session.applyStroke);
+    await session.close();
+    const reopenedSession = await app.library.openDraft(draftId);
+    const values = new Set<boolean>();
+    reopenedSession.subscribe((snapshot) => values.add(snapshot.isReplayingHistory));
+    reopenedSession.undo();
+    await reopenedSession.waitUntilIdle();
+    return [...values];
+  }
+
+  it('is true until an undo past the loaded snapshot is rendered', async () => {
+    expect(await recordDuringUndo(50)).toEqual([true, false]);
+  });
+
+  it('stays false for an undo to a cached mask', async () => {
+    expect(await recordDuringUndo(2)).toEqual([false]);
+  });
+});
+
 describe('pixel work', () => {
   async function recordTaskNames(change: (session: EditorSession) => void) {
     const { app, session } = await startEditor();
