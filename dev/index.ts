@@ -1,3 +1,5 @@
+// Installs the loader for the dynamic import below.
+import 'expo';
 import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 

@@ -36,6 +36,11 @@
         -webkit-tap-highlight-color: transparent;
       }
 
+      /* react-native-web ignores `thumbColor` while a Switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
+
       /* The element whose padding react-native-safe-area-context reports as the insets. */
       body > [style*='safe-area-inset'] {
         padding-top: var(--inset-top) !important;
