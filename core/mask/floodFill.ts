@@ -3,7 +3,7 @@
 import { inflateRect } from '../geometry/rect';
 import type { Point } from '../geometry/types';
 import { getPixelRect } from './pixelRect';
-import { createEmptyBitmap, extractComponent, fillRegion } from './region';
+import { createEmptyBitmap, extractComponent, fillRegion, type Region } from './region';
 import type { Bitmap } from './types';
 
 /** The largest color distance from the seed inside a flood-fill region, in 8-bit levels. */
@@ -11,15 +11,17 @@ export const COLOR_TOLERANCE = 28;
 /** The part of a squared brightness difference that is ignored, so that shading splits no region. */
 export const BRIGHTNESS_DISCOUNT = 0.75;
 
-const BORDER_COVERAGE = 254;
+/** In samples: how far outside the region its color can still be mixed into a pixel. */
+const BLEND_RADIUS = 1;
+/** In samples: how far outside the region the bounding object shows its own color. */
 const BORDER_RADIUS = 2;
 
 export interface FloodFillSelection {
   /** RGB in 8-bit levels. */
   seedColor: number[];
-  /** 255 in the region, 254 in the border around it where colors mix, and 0 elsewhere. */
+  /** 255 in the region and the blended samples around it, and 0 elsewhere. */
   coverage: Bitmap;
-  /** In the border, the color distance of the object that bounds the region; 0 elsewhere. */
+  /** Along the region's edge, the color distance of the object that bounds it; 0 elsewhere. */
   contrast: Bitmap;
 }
 
@@ -51,17 +53,35 @@ function findSimilarSamples(samples: Bitmap, distances: Uint8Array): Bitmap {
   return { ...samples, values };
 }
 
-function findNeighborhoodMaximum(bitmap: Bitmap, offset: number): number {
+/** Raises each value within `BORDER_RADIUS` of `centerOffset` to at least `minimum`. */
+function raiseNeighborhood(bitmap: Bitmap, centerOffset: number, minimum: number): void {
   const { width, values } = bitmap;
-  const pixel = { x: offset % width, y: Math.floor(offset / width), width: 1, height: 1 };
-  const rect = getPixelRect(inflateRect(pixel, 1), bitmap);
-  let maximum = 0;
+  const center = {
+    x: centerOffset % width,
+    y: Math.floor(centerOffset / width),
+    width: 1,
+    height: 1,
+  };
+  const rect = getPixelRect(inflateRect(center, BORDER_RADIUS), bitmap);
   for (let y = rect.y; y < rect.y + rect.height; y++) {
-    for (let x = rect.x; x < rect.x + rect.width; x++) {
-      maximum = Math.max(maximum, values[y * width + x]);
+    const endOffset = y * width + rect.x + rect.width;
+    for (let offset = y * width + rect.x; offset < endOffset; offset++) {
+      if (values[offset] < minimum) values[offset] = minimum;
     }
   }
-  return maximum;
+}
+
+function computeEdgeContrast(region: Region, distances: Bitmap): Bitmap {
+  const border = createEmptyBitmap(distances);
+  fillRegion(border, region, BORDER_RADIUS, 1);
+  fillRegion(border, region, 0, 0);
+  const contrast = createEmptyBitmap(distances);
+  let offset = border.values.indexOf(1);
+  while (offset !== -1) {
+    raiseNeighborhood(contrast, offset, distances.values[offset]);
+    offset = border.values.indexOf(1, offset + 1);
+  }
+  return contrast;
 }
 
 /** Selects the visible samples of similar color that connect to `seed`. `rgba` matches `samples`. */
@@ -76,14 +96,6 @@ export function selectFloodFillRegion(
   const region = extractComponent(findSimilarSamples(samples, distances.values), seedOffset);
 
   const coverage = createEmptyBitmap(samples);
-  fillRegion(coverage, region, BORDER_RADIUS, BORDER_COVERAGE);
-  fillRegion(coverage, region, 0, 255);
-
-  const contrast = createEmptyBitmap(samples);
-  let offset = coverage.values.indexOf(BORDER_COVERAGE);
-  while (offset !== -1) {
-    contrast.values[offset] = findNeighborhoodMaximum(distances, offset);
-    offset = coverage.values.indexOf(BORDER_COVERAGE, offset + 1);
-  }
-  return { seedColor, coverage, contrast };
+  fillRegion(coverage, region, BLEND_RADIUS, 255);
+  return { seedColor, coverage, contrast: computeEdgeContrast(region, distances) };
 }

@@ -3,6 +3,8 @@
 import { clamp } from '../geometry/scalar';
 import type { Rect, Size } from '../geometry/types';
 
+const CELL_SIZE = 16;
+
 /** Returns the whole pixels of an image of `size` that `rect` overlaps. The result may be empty. */
 export function getPixelRect(rect: Rect, size: Size): Rect {
   const x = clamp(Math.floor(rect.x), 0, size.width);
@@ -25,4 +27,18 @@ export function convertRectToImage(rect: Rect, coveredRect: Rect, imageSize: Siz
     width: rect.width * scaleX,
     height: rect.height * scaleY,
   };
+}
+
+/** Splits `rect` into the small squares that a shader either runs on or skips. */
+export function splitIntoCells(rect: Rect): Rect[] {
+  const right = rect.x + rect.width;
+  const bottom = rect.y + rect.height;
+  const cells: Rect[] = [];
+  for (let y = rect.y; y < bottom; y += CELL_SIZE) {
+    for (let x = rect.x; x < right; x += CELL_SIZE) {
+      const width = Math.min(CELL_SIZE, right - x);
+      cells.push({ x, y, width, height: Math.min(CELL_SIZE, bottom - y) });
+    }
+  }
+  return cells;
 }

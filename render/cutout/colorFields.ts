@@ -1,8 +1,7 @@
 'worklet';
 
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkRuntimeEffect } from '@shopify/react-native-skia';
 
-import { createAlphaRampMatrix } from '@/core/colorMatrix';
 import { createRectFromSize, getLongEdge } from '@/core/geometry/rect';
 import type { Rect, Size } from '@/core/geometry/types';
 import { getSampledArea, sampleMaskRect } from '@/core/mask/bitmap';
@@ -10,23 +9,20 @@ import { convertRectToImage } from '@/core/mask/pixelRect';
 import type { PartialMask } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
-import { getImageSize, renderRasterImage } from '../image';
+import { createImageShader, getImageSize, renderRasterImage } from '../image';
 import { createImageFromBytes } from '../mask/pixels';
-import { createMatrixFilter } from '../scene/colorFilter';
+import { createShaderPaint } from '../mask/shading';
 import { BlendMode, FilterMode, MipmapMode, type SkiaApi, TileMode } from '../skia';
 
 /** The fields are sampled on one grid in source space, so every output scale gets the same colors. */
 const SAMPLES_PER_LONG_EDGE = 256;
 const MIN_SAMPLE_STEP = 2;
-/** In samples. Each blur is drawn over the previous one, so the nearest colors win. */
-const BLUR_SIGMAS = [5, 2];
-const BLUR_RADIUS = 3 * BLUR_SIGMAS[0];
-/** A blur is fully trusted where this fraction of its weight comes from known samples. */
-const FULL_CONFIDENCE_WEIGHT = 1 / 8;
-/** A sample is known subject or background when its mask value is this close to 255 or 0. */
-const KNOWN_MARGIN = 16;
+/** In samples. */
+const WIDE_BLUR_SIGMA = 4;
+const NARROW_BLUR_SIGMA = 1;
+const BLUR_RADIUS = 3 * (WIDE_BLUR_SIGMA + NARROW_BLUR_SIGMA);
 
-/** Local mean colors on both sides of the mask's edge. Their alpha is the confidence. */
+/** Local mean colors on both sides of the mask's edge. Their alpha is the weight of each mean. */
 export interface ColorFields {
   foreground: SkImage;
   background: SkImage;
@@ -42,41 +38,37 @@ export function getColorFieldRadius(sourceSize: Size): number {
   return (BLUR_RADIUS + 1) * getSampleStep(sourceSize);
 }
 
-function drawSpreadColors(skia: SkiaApi, canvas: SkCanvas, knownColors: SkImage): void {
-  runInDisposalScope((disposeLater) => {
-    const gainMatrix = createAlphaRampMatrix(0, FULL_CONFIDENCE_WEIGHT);
-    const gainFilter = createMatrixFilter({ skia, disposeLater }, gainMatrix);
-    const paint = disposeLater(skia.Paint());
-    for (const sigma of BLUR_SIGMAS) {
-      const blur = disposeLater(skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal));
-      paint.setImageFilter(disposeLater(skia.ImageFilter.MakeColorFilter(gainFilter, blur)));
-      canvas.drawImage(knownColors, 0, 0, paint);
-    }
-  });
+/** Takes single pixels, because an average would mix the two sides of an edge. */
+function sampleSource(skia: SkiaApi, source: SkImage, sourceRect: Rect, size: Size): SkImage {
+  const imageRect = createRectFromSize(getImageSize(source));
+  const targetRect = convertRectToImage(imageRect, sourceRect, size);
+  return renderRasterImage(skia, size, (canvas) =>
+    canvas.drawImageRectOptions(source, imageRect, targetRect, FilterMode.Nearest, MipmapMode.None),
+  );
 }
 
-/** Spreads the samples of `colors` whose weight is 255 over their surroundings. */
-function renderColorField(skia: SkiaApi, colors: SkImage, weights: Uint8Array): SkImage {
-  const size = getImageSize(colors);
+function renderBlurredImage(
+  skia: SkiaApi,
+  size: Size,
+  sigma: number,
+  draw: (canvas: SkCanvas) => void,
+): SkImage {
   return runInDisposalScope((disposeLater) => {
+    const image = disposeLater(renderRasterImage(skia, size, draw));
     const paint = disposeLater(skia.Paint());
-    paint.setBlendMode(BlendMode.SrcIn);
-    const knownColors = disposeLater(
-      renderRasterImage(skia, size, (canvas) => {
-        canvas.drawImage(disposeLater(createImageFromBytes(skia, weights, size, 'alpha')), 0, 0);
-        canvas.drawImage(colors, 0, 0, paint);
-      }),
-    );
-    return renderRasterImage(skia, size, (canvas) => drawSpreadColors(skia, canvas, knownColors));
+    paint.setImageFilter(disposeLater(skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)));
+    return renderRasterImage(skia, size, (canvas) => canvas.drawImage(image, 0, 0, paint));
   });
 }
 
 /**
- * Renders the fields from the pixels in `rect`. They are complete wherever `rect` extends
- * `getColorFieldRadius` or to the source's border. The caller owns both images.
+ * Runs the first of blur fusion's two steps on samples of `rect`, and returns the fields for the
+ * second. They are complete wherever `rect` extends `getColorFieldRadius` further, or to the
+ * source's border. The caller owns both images.
  */
 export function renderColorFields(
   skia: SkiaApi,
+  blurFusion: SkRuntimeEffect,
   source: SkImage,
   mask: PartialMask,
   rect: Rect,
@@ -84,26 +76,29 @@ export function renderColorFields(
   const step = getSampleStep(mask);
   const samples = sampleMaskRect(mask, rect, step);
   const sourceRect = getSampledArea(rect, step);
-  const imageRect = createRectFromSize(mask);
-  const targetRect = convertRectToImage(imageRect, sourceRect, samples);
-  const foregroundWeights = samples.values.map((value) => (value >= 255 - KNOWN_MARGIN ? 255 : 0));
-  const backgroundWeights = samples.values.map((value) => (value <= KNOWN_MARGIN ? 255 : 0));
   return runInDisposalScope((disposeLater) => {
-    const colors = disposeLater(
-      renderRasterImage(skia, samples, (canvas) =>
-        canvas.drawImageRectOptions(
-          source,
-          imageRect,
-          targetRect,
-          FilterMode.Nearest,
-          MipmapMode.None,
-        ),
-      ),
+    const colors = disposeLater(sampleSource(skia, source, sourceRect, samples));
+    const alpha = disposeLater(createImageFromBytes(skia, samples.values, samples, 'alpha'));
+    const weightPaint = disposeLater(skia.Paint());
+
+    function blurWeightedColors(weightBlendMode: BlendMode): SkImage {
+      weightPaint.setBlendMode(weightBlendMode);
+      return renderBlurredImage(skia, samples, WIDE_BLUR_SIGMA, (canvas) => {
+        canvas.drawImage(alpha, 0, 0);
+        canvas.drawImage(colors, 0, 0, weightPaint);
+      });
+    }
+
+    const wideForeground = disposeLater(blurWeightedColors(BlendMode.SrcIn));
+    const background = blurWeightedColors(BlendMode.SrcOut);
+    const children = [colors, wideForeground, background, alpha].map((image) =>
+      disposeLater(createImageShader(skia, image, createRectFromSize(samples), FilterMode.Nearest)),
     );
-    return {
-      foreground: renderColorField(skia, colors, foregroundWeights),
-      background: renderColorField(skia, colors, backgroundWeights),
-      sourceRect,
-    };
+    const shader = disposeLater(blurFusion.makeShaderWithChildren([], children));
+    const fusionPaint = disposeLater(createShaderPaint(skia, shader));
+    const foreground = renderBlurredImage(skia, samples, NARROW_BLUR_SIGMA, (canvas) =>
+      canvas.drawPaint(fusionPaint),
+    );
+    return { foreground, background, sourceRect };
   });
 }

@@ -13,8 +13,8 @@ import { runInDisposalScope } from '../disposal';
 import { createImageShader, getImageSize, renderRasterImage } from '../image';
 import { compileShader, createBitmapShader, createShaderPaint } from '../mask/shading';
 import { BlendMode, ClipOp, FilterMode, type SkiaApi } from '../skia';
+import { BLUR_FUSION_SKSL } from './blurFusionShader';
 import { getColorFieldRadius, renderColorFields } from './colorFields';
-import { FOREGROUND_SKSL } from './foregroundShader';
 import { resampleImage, retainRasterImage } from './sourceImage';
 import type { SubjectImages } from './types';
 
@@ -74,14 +74,14 @@ function drawEdgeTiles(
   const influenceRadius = getMaskInfluenceRadius(mask, sourceRect, size);
   const fieldRect = inflateRect(getTileBounds(mask, tileIndices), influenceRadius);
   runInDisposalScope((disposeLater) => {
-    const fields = renderColorFields(skia, source, mask, getPixelRect(fieldRect, mask));
+    const effect = disposeLater(compileShader(skia, BLUR_FUSION_SKSL));
+    const fields = renderColorFields(skia, effect, source, mask, getPixelRect(fieldRect, mask));
     const fieldArea = convertRectToImage(fields.sourceRect, sourceRect, size);
     const colorShaders = [
       createImageShader(skia, scaledSource, createRectFromSize(size), FilterMode.Nearest),
       createImageShader(skia, disposeLater(fields.foreground), fieldArea, FilterMode.Linear),
       createImageShader(skia, disposeLater(fields.background), fieldArea, FilterMode.Linear),
     ].map(disposeLater);
-    const effect = disposeLater(compileShader(skia, FOREGROUND_SKSL));
 
     for (const block of groupTilesByBlock(mask, tileIndices)) {
       const rect = getPixelRect(inflateRect(block.rect, getSamplingRadius(sourceRect, size)), mask);

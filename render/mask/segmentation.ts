@@ -2,14 +2,14 @@
 
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { createRectFromSize } from '@/core/geometry/rect';
+import { createRectFromSize, getLongEdge } from '@/core/geometry/rect';
 import type { Size } from '@/core/geometry/types';
 import type { Bitmap } from '@/core/mask/types';
 
-import { drawImageRegion } from '../cutout/sourceImage';
 import { runInDisposalScope } from '../disposal';
 import { getImageSize } from '../image';
-import type { SkiaApi } from '../skia';
+import { FilterMode, MipmapMode, type SkiaApi } from '../skia';
+import { createGuidedUpscaleShader } from './guidedFilter';
 import { encodeMaskPng } from './maskCodec';
 import { renderPixelBytes } from './pixels';
 import { createBitmapShader } from './shading';
@@ -19,20 +19,26 @@ import { renderUpscaledMask } from './tiling';
 export function renderModelInput(skia: SkiaApi, source: SkImage, size: Size): Uint8Array {
   return renderPixelBytes(skia, size, 'rgba', (canvas) => {
     canvas.clear(skia.Color('white'));
-    drawImageRegion(canvas, source, createRectFromSize(getImageSize(source)), size);
+    canvas.scale(size.width / source.width(), size.height / source.height());
+    // One mipmap level antialiases enough for the model, at a quarter of the cost of blending two.
+    canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   });
 }
 
-/** Returns the model's `alpha` as a mask PNG at the size of `source`. */
+/** Upscales `alpha`, the model's output for `rgba`, along the edges of `source`, as a mask PNG. */
 export function encodeModelOutput(
   skia: SkiaApi,
   source: SkImage,
-  _rgba: Uint8Array,
+  rgba: Uint8Array,
   alpha: Bitmap,
 ): Uint8Array {
   const sourceRect = createRectFromSize(getImageSize(source));
   return runInDisposalScope((disposeLater) => {
-    const shader = disposeLater(createBitmapShader(skia, alpha, sourceRect));
+    const shader = disposeLater(
+      getLongEdge(alpha) < getLongEdge(sourceRect)
+        ? createGuidedUpscaleShader(skia, source, rgba, alpha)
+        : createBitmapShader(skia, alpha, sourceRect),
+    );
     return encodeMaskPng(skia, renderUpscaledMask(skia, sourceRect, alpha, sourceRect, shader));
   });
 }

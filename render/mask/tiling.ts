@@ -4,10 +4,16 @@ import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import { createRectFromSize, inflateRect, scaleSize } from '@/core/geometry/rect';
 import type { Rect, Size } from '@/core/geometry/types';
-import { findUniformValue, readBitmapRect } from '@/core/mask/bitmap';
-import { convertRectToImage, getPixelRect } from '@/core/mask/pixelRect';
-import { createMask, createTile, getTileGridSize, TILE_SIZE } from '@/core/mask/tiles';
-import type { Bitmap, Mask } from '@/core/mask/types';
+import { findUniformValue, getTileRuns, readBitmapRect } from '@/core/mask/bitmap';
+import { convertRectToImage, getPixelRect, splitIntoCells } from '@/core/mask/pixelRect';
+import {
+  createMask,
+  createTile,
+  getMaskValue,
+  getTileGridSize,
+  TILE_SIZE,
+} from '@/core/mask/tiles';
+import type { Bitmap, Mask, MaskTile } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
 import { getImageSize } from '../image';
@@ -16,53 +22,63 @@ import { createImageFromBytes, readPixelBytes, renderPixelBytes } from './pixels
 import { createShaderPaint } from './shading';
 
 const CHANNEL_COUNT = 4;
+/** Folding this many strips leaves as many values as a 1024 px copy of the largest source has. */
+const STRIPS_PER_TILE = 16;
+const STRIP_HEIGHT = TILE_SIZE / STRIPS_PER_TILE;
 
-/** Blends the pixel rows of each row of tiles into one. */
-function foldTileRows(skia: SkiaApi, packedImage: SkImage, blendMode: BlendMode): Bitmap {
-  const size = { width: packedImage.width(), height: packedImage.height() / TILE_SIZE };
+/**
+ * Blends the horizontal strips of each tile into one: their sum if the tile's first pixel is 0, and
+ * their product otherwise. Both blend modes treat all channels alike, so four values pass as one
+ * RGBA pixel.
+ */
+function foldTiles(skia: SkiaApi, bitmap: Bitmap, firstPixels: Mask): Bitmap {
+  const packedSize = { width: bitmap.width / CHANNEL_COUNT, height: bitmap.height };
+  const foldedSize = { width: packedSize.width, height: bitmap.height / STRIPS_PER_TILE };
+  const runs = getTileRuns(firstPixels, Array.from(firstPixels.tiles.keys()));
   return runInDisposalScope((disposeLater) => {
+    const packedImage = disposeLater(createImageFromBytes(skia, bitmap.values, packedSize, 'rgba'));
     const paint = disposeLater(skia.Paint());
     paint.setAntiAlias(false);
-    const values = renderPixelBytes(skia, size, 'rgba', (canvas) => {
-      for (let row = 0; row < TILE_SIZE; row++) {
-        paint.setBlendMode(row === 0 ? BlendMode.Src : blendMode);
-        for (let tileRow = 0; tileRow < size.height; tileRow++) {
-          const foldedRect = { x: 0, y: tileRow, width: size.width, height: 1 };
-          const rowRect = { ...foldedRect, y: tileRow * TILE_SIZE + row };
-          canvas.drawImageRect(packedImage, rowRect, foldedRect, paint);
+    const values = renderPixelBytes(skia, foldedSize, 'rgba', (canvas) => {
+      for (const { rect, tile } of runs) {
+        const blendMode = tile === 0 ? BlendMode.Plus : BlendMode.Modulate;
+        const span = {
+          x: rect.x / CHANNEL_COUNT,
+          width: Math.ceil(rect.width / CHANNEL_COUNT),
+          height: STRIP_HEIGHT,
+        };
+        const foldedRect = { ...span, y: rect.y / STRIPS_PER_TILE };
+        for (let row = 0; row < rect.height; row += STRIP_HEIGHT) {
+          paint.setBlendMode(row === 0 ? BlendMode.Src : blendMode);
+          canvas.drawImageRect(packedImage, { ...span, y: rect.y + row }, foldedRect, paint);
         }
       }
     });
-    return { width: size.width * CHANNEL_COUNT, height: size.height, values };
+    return { width: bitmap.width, height: foldedSize.height, values };
   });
 }
 
 /**
  * Splits one channel of `image` into tiles. Skia finds the uniform ones, so that JavaScript reads
- * only tiles with an edge: a column of a tile is all 0 when its sum is 0, and all 255 when its
- * product is 255. Both blend modes treat channels alike, so four values pass as one RGBA pixel.
+ * only tiles with an edge: values are all 0 if their sum is 0, and all 255 if their product is 255.
  */
 export function convertImageToMask(skia: SkiaApi, image: SkImage, channel: 'gray' | 'alpha'): Mask {
   const size = getImageSize(image);
   const paddedSize = scaleSize(getTileGridSize(size), TILE_SIZE);
   const bitmap = { ...paddedSize, values: readPixelBytes(image, paddedSize, channel) };
-  return runInDisposalScope((disposeLater) => {
-    const packedSize = { width: bitmap.width / CHANNEL_COUNT, height: bitmap.height };
-    const packedImage = disposeLater(createImageFromBytes(skia, bitmap.values, packedSize, 'rgba'));
-    const sums = foldTileRows(skia, packedImage, BlendMode.Plus);
-    const products = foldTileRows(skia, packedImage, BlendMode.Modulate);
-    return createMask(size, (rect) => {
-      const foldedRect = { ...rect, y: rect.y / TILE_SIZE, height: 1 };
-      if (findUniformValue(sums, foldedRect) === 0) return 0;
-      if (findUniformValue(products, foldedRect) === 255) return 255;
-      return createTile(readBitmapRect(bitmap, rect));
-    });
+  const firstPixels = createMask(size, ({ x, y }) => bitmap.values[y * bitmap.width + x]);
+  const foldedTiles = foldTiles(skia, bitmap, firstPixels);
+  return createMask(size, (rect) => {
+    const expectedValue = getMaskValue(firstPixels, rect) === 0 ? 0 : 255;
+    const foldedRect = { ...rect, y: rect.y / STRIPS_PER_TILE, height: STRIP_HEIGHT };
+    if (findUniformValue(foldedTiles, foldedRect) === expectedValue) return expectedValue;
+    return createTile(readBitmapRect(bitmap, rect));
   });
 }
 
 /**
  * Renders the alpha of `shader`, which upscales `coarseMask` from `coarseRect` in source space.
- * Where `coarseMask` is uniform the tile takes its value, and the shader does not run.
+ * Where `coarseMask` is uniform the result takes its value, and the shader does not run.
  */
 export function renderUpscaledMask(
   skia: SkiaApi,
@@ -71,18 +87,27 @@ export function renderUpscaledMask(
   coarseRect: Rect,
   shader: SkShader,
 ): Mask {
+  function findCoarseValue(rect: Rect): number | null {
+    // Bilinear sampling reads half a pixel beyond the rect.
+    const footprint = inflateRect(convertRectToImage(rect, coarseRect, coarseMask), 0.5);
+    return findUniformValue(coarseMask, getPixelRect(footprint, coarseMask));
+  }
+
   return runInDisposalScope((disposeLater) => {
-    const paint = disposeLater(createShaderPaint(skia, shader));
-    return createMask(size, (rect) => {
-      // Bilinear sampling reads half a pixel beyond the rect.
-      const footprint = inflateRect(convertRectToImage(rect, coarseRect, coarseMask), 0.5);
-      const uniformValue = findUniformValue(coarseMask, getPixelRect(footprint, coarseMask));
-      if (uniformValue !== null) return uniformValue;
+    const shaderPaint = disposeLater(createShaderPaint(skia, shader));
+    const opaquePaint = disposeLater(skia.Paint());
+
+    function renderTile(rect: Rect): MaskTile {
       const values = renderPixelBytes(skia, rect, 'alpha', (canvas) => {
         canvas.translate(-rect.x, -rect.y);
-        canvas.drawPaint(paint);
+        for (const cell of splitIntoCells(rect)) {
+          const value = findCoarseValue(cell);
+          if (value !== 0) canvas.drawRect(cell, value === 255 ? opaquePaint : shaderPaint);
+        }
       });
       return createTile(values);
-    });
+    }
+
+    return createMask(size, (rect) => findCoarseValue(rect) ?? renderTile(rect));
   });
 }
