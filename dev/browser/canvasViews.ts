@@ -2,6 +2,8 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import type { ISkiaViewApiWeb } from '@shopify/react-native-skia/lib/module/specs/NativeSkiaModule.web';
 import type { CanvasKit, GrDirectContext, Surface } from 'canvaskit-wasm';
 
+declare const SkiaViewApi: ISkiaViewApiWeb;
+
 interface GpuResources {
   contextHandle: number;
   context: GrDirectContext;
@@ -19,8 +21,7 @@ function keepDrawingBuffersSrgb(): void {
 }
 
 /** The view records one picture per frame and frees none, and a picture retains its images. */
-function installPictureCleanup(): void {
-  const viewApi = SkiaViewApi as unknown as ISkiaViewApiWeb;
+function installPictureCleanup(viewApi: ISkiaViewApiWeb): void {
   const setViewProperty = viewApi.setJsiProperty.bind(viewApi);
   const picturesByViewId = new Map<number, SkPicture>();
 
@@ -87,6 +88,6 @@ function installGpuContextReuse(canvasKit: CanvasKit): void {
 /** Corrects the web version of Skia's `<Canvas>`. The Skia package must be loaded first. */
 export function patchCanvasViews(canvasKit: CanvasKit): void {
   keepDrawingBuffersSrgb();
-  installPictureCleanup();
+  installPictureCleanup(SkiaViewApi);
   installGpuContextReuse(canvasKit);
 }

@@ -2,7 +2,8 @@ import { expose } from 'comlink';
 
 import { limitLongEdge } from '@/core/geometry/rect';
 import type { Size } from '@/core/geometry/types';
-import { decodeHeic, readHeaderFromBytes } from '@/dev/shared/decoding';
+import { readHeaderFromBytes } from '@/dev/shared/decoding';
+import { decodeHeic } from '@/dev/shared/heic';
 import type { NormalizePhotoRequest } from '@/services/interfaces';
 
 import { createBlob, readBlobBytes } from './blob';

@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 
 import { limitLongEdge } from '@/core/geometry/rect';
 import type { ImageFormat } from '@/core/settings';
-import { decodeHeic, readHeaderFromBytes, type RgbaPixels } from '@/dev/shared/decoding';
+import { readHeaderFromBytes, type RgbaPixels } from '@/dev/shared/decoding';
 import { convertToSrgb, readHeifColorEncoding } from '@/dev/shared/heifColor';
 import { transcodeWithSkia } from '@/dev/shared/transcodeWithSkia';
 import type { FileStorage, PhotoCodec } from '@/services/interfaces';
@@ -11,6 +11,12 @@ import { loadNodeSkia } from './skia';
 
 function openPixels({ data, width, height }: RgbaPixels): Sharp {
   return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+async function openHeic(bytes: Uint8Array): Promise<Sharp> {
+  // Importing the decoder compiles its WebAssembly, which other formats should not wait for.
+  const { decodeHeic } = await import('@/dev/shared/heic');
+  return openPixels(await decodeHeic(bytes));
 }
 
 /** sharp applies ICC profiles, but not the color codes that HDR files carry instead. */
@@ -27,7 +33,7 @@ async function openImage(bytes: Uint8Array): Promise<Sharp> {
   switch ((await readHeaderFromBytes(bytes)).type) {
     case 'heic':
     case 'heicWithAlpha':
-      return openPixels(await decodeHeic(bytes));
+      return openHeic(bytes);
     case 'avif':
       return openAvif(bytes);
     case 'bmp':
