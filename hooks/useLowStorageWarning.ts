@@ -9,7 +9,7 @@ export function useLowStorageWarning(): () => Promise<boolean> {
   return async () => {
     if (!(await draftLibrary.isStorageLow())) return true;
     return overlays.confirmAction({
-      title: 'Your device is low on space',
+      title: 'Storage is almost full',
       message:
         'Less than 100 MB is free, so your work might not be saved. Delete drafts you no longer need to make room.',
       confirmLabel: 'Continue',

@@ -1,11 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
+import { clamp } from '@/core/geometry/scalar';
 
 const MAX_TAP_DURATION_MS = 300;
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** A press that moves the value by more than this fraction of the range is a drag. */
 const MAX_TAP_TRAVEL = 0.03;
+/** As a fraction of the range. */
+const SNAP_DISTANCE = 0.015;
 
 export interface SliderValueProps {
   value: number;
@@ -13,6 +16,8 @@ export interface SliderValueProps {
   maximumValue: number;
   /** The value that a double tap sets. Without it, a double tap is two taps. */
   resetValue?: number;
+  /** A touched value close to a multiple of this becomes that multiple. */
+  snapInterval?: number;
   /** Called for each value during a gesture, and with the final one before `onValueCommit`. */
   onValueChange?(value: number): void;
   /** Called once per drag, tap, double tap or screen reader action. */
@@ -43,8 +48,16 @@ interface SliderGesture {
  * overwrite a reset made by a separate recognizer. The first tap is not committed until a second
  * one is ruled out, so a double tap is one history entry.
  */
-export function useSliderGesture(props: SliderValueProps): SliderGesture {
-  const { value, minimumValue, maximumValue, resetValue, onValueChange, onValueCommit } = props;
+export function useSliderGesture({
+  value,
+  minimumValue,
+  maximumValue,
+  resetValue,
+  snapInterval,
+  onValueChange,
+  onValueCommit,
+}: SliderValueProps): SliderGesture {
+  const range = maximumValue - minimumValue;
   const { haptics } = useServices();
   const [liveValue, setLiveValue] = useState<number | null>(null);
   const pressRef = useRef<Press | null>(null);
@@ -60,10 +73,17 @@ export function useSliderGesture(props: SliderValueProps): SliderGesture {
     onValueCommit(committedValue);
   }
 
+  function snapValue(touchedValue: number): number {
+    if (snapInterval === undefined) return touchedValue;
+    const multiple = Math.round(touchedValue / snapInterval) * snapInterval;
+    const isClose = Math.abs(multiple - touchedValue) <= SNAP_DISTANCE * range;
+    return isClose ? clamp(multiple, minimumValue, maximumValue) : touchedValue;
+  }
+
   function isTap(press: Press | null, releasedValue: number): boolean {
     if (press === null || Date.now() - press.startTime > MAX_TAP_DURATION_MS) return false;
     const travel = Math.abs(releasedValue - (press.firstValue ?? releasedValue));
-    return travel <= MAX_TAP_TRAVEL * (maximumValue - minimumValue);
+    return travel <= MAX_TAP_TRAVEL * range;
   }
 
   function handleSlidingStart(): void {
@@ -95,7 +115,7 @@ export function useSliderGesture(props: SliderValueProps): SliderGesture {
     displayedValue: liveValue ?? value,
     commitValue,
     handleSlidingStart,
-    handleValueChange,
-    handleSlidingComplete,
+    handleValueChange: (touchedValue) => handleValueChange(snapValue(touchedValue)),
+    handleSlidingComplete: (touchedValue) => handleSlidingComplete(snapValue(touchedValue)),
   };
 }

@@ -127,11 +127,12 @@ export function createBatchQueue(
     cancel,
     discard,
 
-    async load() {
-      const { batch, attemptedItemId } = await readBatchRecord(files);
-      await setBatch(recordCrash(batch, attemptedItemId));
-      applyDraftChanges();
-    },
+    load: () =>
+      runExclusive(async () => {
+        const { batch, attemptedItemId } = await readBatchRecord(files);
+        await setBatch(recordCrash(batch, attemptedItemId));
+        applyDraftChanges();
+      }),
 
     async startWithPhotos(photos) {
       await discard();

@@ -43,8 +43,15 @@ export function BatchGrid({ header }: { header: ReactElement }): ReactElement {
       );
     }
     const content = getDraftTileContent(draft);
+    // A cutout is reviewed whole.
+    const thumbnailFit = content.badgeId === 'cutout' ? 'contain' : 'cover';
     return (
-      <Tile {...content} badgeId={badgeId ?? content.badgeId} onPress={() => openDraft(draft)} />
+      <Tile
+        {...content}
+        badgeId={badgeId ?? content.badgeId}
+        thumbnailFit={thumbnailFit}
+        onPress={() => openDraft(draft)}
+      />
     );
   }
 

@@ -7,8 +7,18 @@ import { DURATIONS_MS } from '@/constants/motion';
 import { useImageUri } from '@/hooks/useImageUri';
 import type { StoragePath } from '@/services/interfaces';
 
+export type ThumbnailFit = 'cover' | 'contain';
+
+interface ThumbnailProps {
+  path: StoragePath;
+  contentFit: ThumbnailFit;
+}
+
 /** Fills its parent. It bypasses the disk cache, so deleting the draft leaves no copy. */
-export const Thumbnail = memo(function Thumbnail({ path }: { path: StoragePath }): ReactElement {
+export const Thumbnail = memo(function Thumbnail({
+  path,
+  contentFit,
+}: ThumbnailProps): ReactElement {
   const uri = useImageUri(path);
   return (
     <>
@@ -17,7 +27,7 @@ export const Thumbnail = memo(function Thumbnail({ path }: { path: StoragePath }
         <Image
           source={{ uri }}
           alt=""
-          contentFit="cover"
+          contentFit={contentFit}
           cachePolicy="memory"
           transition={DURATIONS_MS.long}
           style={styles.image}

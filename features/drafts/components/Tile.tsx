@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/spacing';
 import type { StoragePath } from '@/services/interfaces';
 
 import { BADGES, type BadgeId } from '../config/badges';
-import { Thumbnail } from './Thumbnail';
+import { Thumbnail, type ThumbnailFit } from './Thumbnail';
 
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
 const CHECKMARK_SIZE = 24;
@@ -28,6 +28,7 @@ export interface TileContent {
 }
 
 interface TileProps extends TileContent {
+  thumbnailFit?: ThumbnailFit;
   accessibilityRole?: 'button' | 'checkbox' | 'radio';
   /** Undefined when the tile is not selectable. */
   isSelected?: boolean;
@@ -51,6 +52,7 @@ export function Tile({
   title,
   detail,
   thumbnailPath,
+  thumbnailFit = 'cover',
   placeholderIcon = 'image',
   badgeId = null,
   accessibilityRole,
@@ -75,7 +77,7 @@ export function Tile({
         {thumbnailPath === undefined ? (
           <Icon name={placeholderIcon} size={32} color="iconIdle" />
         ) : (
-          <Thumbnail path={thumbnailPath} />
+          <Thumbnail path={thumbnailPath} contentFit={thumbnailFit} />
         )}
         {badgeId !== null && <StateBadge badgeId={badgeId} />}
         {isSelected === false && <View style={[styles.selectionMark, styles.emptyMark]} />}

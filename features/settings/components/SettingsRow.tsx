@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 
 interface SettingsRowProps {
   icon: IconName;
@@ -28,6 +29,8 @@ export function SettingsRow({
   isDestructive = false,
   onPress,
 }: SettingsRowProps): ReactElement {
+  // Large text needs the icon's width to wrap between words.
+  const hasIcon = useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
   return (
     <Touchable
       accessibilityRole={isChecked === undefined ? 'button' : 'switch'}
@@ -37,9 +40,11 @@ export function SettingsRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.iconSquare, isDestructive && styles.destructiveIconSquare]}>
-        <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
-      </View>
+      {hasIcon && (
+        <View style={[styles.iconSquare, isDestructive && styles.destructiveIconSquare]}>
+          <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText weight="semibold" color={isDestructive ? 'danger' : 'textPrimary'}>
           {label}
