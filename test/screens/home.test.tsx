@@ -159,7 +159,7 @@ describe('draft action sheet', () => {
 
     await pressControl('Duplicate');
 
-    expect(await screen.findByText('Your device is low on space')).toBeOnTheScreen();
+    expect(await screen.findByText('Storage is almost full')).toBeOnTheScreen();
   });
 
   it('reports a Duplicate that cannot be written', async () => {
