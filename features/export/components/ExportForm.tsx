@@ -62,7 +62,7 @@ export function ExportForm({ session }: { session: EditorSession }): ReactElemen
           </AppText>
         )}
       </View>
-      <ScrollView style={styles.options} contentContainerStyle={styles.optionsContent}>
+      <ScrollView contentContainerStyle={styles.optionsContent}>
         <PresetPicker
           selectedPresetId={preset?.id ?? null}
           onSelect={setPreset}
@@ -105,14 +105,13 @@ export function ExportForm({ session }: { session: EditorSession }): ReactElemen
 
 const styles = StyleSheet.create({
   preview: {
-    flex: 2,
+    height: '26%',
     alignItems: 'center',
     justifyContent: 'center',
     margin: SPACING.md,
     marginBottom: SPACING.sm,
   },
   summary: { minHeight: 36, paddingHorizontal: SPACING.md },
-  options: { flex: 3 },
   optionsContent: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -70,6 +70,7 @@ export function GradientTab(): ReactElement {
         unit="°"
         value={angle}
         maximumValue={359}
+        snapInterval={45}
         accessibilityStep={15}
         applyValue={(doc, value) =>
           updateBackground(doc, { gradientAngle: convertOutputAngleToScene(value, doc) })
