@@ -1,6 +1,6 @@
 import type { Size } from '../geometry/types';
 
-import { containsEndMarker, readDataView } from './bytes';
+import { containsEndMarker, encodeAscii, readDataView } from './bytes';
 import type { ByteSource, HeaderParser } from './types';
 
 const MARKER_PREFIX = 0xff;
@@ -11,6 +11,8 @@ const START_OF_SCAN = 0xda;
 const START_OF_FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
 /** Decoders skip stray bytes between segments, and some cameras write them. */
 const MAX_PADDING_BYTES = 4096;
+/** Ends the data that Samsung phones append. Their panoramas omit `END_OF_IMAGE` before it. */
+const SAMSUNG_TRAILER_SIGNATURE = encodeAscii('SEFT');
 
 async function findMarkerOffset(source: ByteSource, startOffset: number): Promise<number> {
   const bytes = await source.readRange(startOffset, MAX_PADDING_BYTES);
@@ -20,6 +22,14 @@ async function findMarkerOffset(source: ByteSource, startOffset: number): Promis
   );
   if (index === -1) throw new Error(`No JPEG marker follows offset ${startOffset}`);
   return startOffset + index;
+}
+
+async function isScanComplete(source: ByteSource, scanOffset: number): Promise<boolean> {
+  const signatureOffset = source.byteLength - SAMSUNG_TRAILER_SIGNATURE.length;
+  if (await containsEndMarker(source, SAMSUNG_TRAILER_SIGNATURE, signatureOffset)) return true;
+  // Scan data never contains the end marker and the EXIF thumbnail precedes the scan. Any match
+  // is therefore the image's own end, or lies in a gain map or video that follows it.
+  return containsEndMarker(source, [MARKER_PREFIX, END_OF_IMAGE], scanOffset);
 }
 
 export const JPEG_PARSER: HeaderParser = {
@@ -41,10 +51,6 @@ export const JPEG_PARSER: HeaderParser = {
     } while (marker !== START_OF_SCAN);
     if (size === undefined) throw new Error(`No JPEG frame header precedes offset ${offset}`);
 
-    // Scan data never contains the end marker and the EXIF thumbnail precedes the scan. Any match
-    // is therefore the image's own end, or lies in a gain map or video that follows it.
-    const isComplete = (): Promise<boolean> =>
-      containsEndMarker(source, [MARKER_PREFIX, END_OF_IMAGE], offset);
-    return { type: 'jpeg', size, isComplete };
+    return { type: 'jpeg', size, isComplete: () => isScanComplete(source, offset) };
   },
 };

@@ -6,6 +6,8 @@ import type { PreviewControls } from './controls';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
+const MIN_LONG_TOUCH_MS = 300;
+
 function getStatus(): AppStatus {
   return document.visibilityState === 'visible' ? 'active' : 'background';
 }
@@ -37,6 +39,20 @@ export function installBackKey(): void {
     // Text inputs stop the propagation of key events.
     { capture: true },
   );
+}
+
+/** Chromium ends a long touch with a click on what has appeared under it, such as a backdrop. */
+export function suppressClickAfterLongTouch(): void {
+  let lastPress: PointerEvent | undefined;
+
+  function handleClick(click: MouseEvent): void {
+    if (lastPress === undefined || (click as PointerEvent).pointerType !== 'touch') return;
+    const isLongTouch = click.timeStamp - lastPress.timeStamp >= MIN_LONG_TOUCH_MS;
+    if (isLongTouch && click.target !== lastPress.target) click.stopPropagation();
+  }
+
+  window.addEventListener('pointerdown', (press) => (lastPress = press), { capture: true });
+  window.addEventListener('click', handleClick, { capture: true });
 }
 
 /** Connects the frame that `public/index.html` styles to the app's window size and insets. */

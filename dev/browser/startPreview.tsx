@@ -7,7 +7,7 @@ import { App } from '@/App';
 
 import { patchCanvasViews } from './canvasViews';
 import { createPreview } from './controls';
-import { installBackKey, installPhoneFrame } from './phone';
+import { installBackKey, installPhoneFrame, suppressClickAfterLongTouch } from './phone';
 import { createBrowserServices } from './services';
 
 export function startPreview(canvasKit: CanvasKit): void {
@@ -17,6 +17,7 @@ export function startPreview(canvasKit: CanvasKit): void {
 
   patchCanvasViews(canvasKit);
   installBackKey();
+  suppressClickAfterLongTouch();
   installPhoneFrame(preview.controls);
   registerRootComponent(() => <App services={services} />);
 }

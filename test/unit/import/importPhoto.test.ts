@@ -64,6 +64,14 @@ describe('importPhoto', () => {
     },
   );
 
+  it("opens a JPEG that has Samsung's trailer in place of the end marker", async () => {
+    const jpeg = await createPhotoFile('jpeg');
+    const trailer = concatenateBytes(Buffer.alloc(64), [0xff, 0x19], 'SEFT');
+    const { runImport } = await prepareImport(concatenateBytes(jpeg.subarray(0, -2), trailer));
+
+    expect((await runImport()).size).toEqual(PHOTO_SIZE);
+  });
+
   it('keeps the input file', async () => {
     const { files, runImport } = await prepareImport(await createPhotoFile('jpeg'));
 
