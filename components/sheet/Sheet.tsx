@@ -13,14 +13,12 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { ModalLayer } from '../overlay/ModalLayer';
 import { useOverlayTransition, type OverlayPresence } from '../overlay/useOverlayTransition';
+import { RowText, type RowTextProps } from '../RowText';
 import { Touchable } from '../Touchable';
 
-export interface SheetAction<ActionId extends string> {
+export interface SheetAction<ActionId extends string> extends RowTextProps {
   id: ActionId;
-  label: string;
   icon: IconName;
-  description?: string;
-  isDestructive?: boolean;
   /** Set on every action of a sheet that picks one value. */
   isSelected?: boolean;
 }
@@ -52,16 +50,7 @@ function SheetRow({ action, onPress }: SheetRowProps): ReactElement {
       style={styles.row}
     >
       <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
-      <View style={styles.rowText}>
-        <AppText weight="medium" color={isDestructive ? 'danger' : 'textPrimary'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="small" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} isDestructive={isDestructive} />
       {isSelected === true && <Icon name="check" color="primary" />}
     </Touchable>
   );
@@ -144,6 +133,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: COLORS.border,
   },
-  rowText: { flex: 1 },
   cancel: { marginBottom: SPACING.sm },
 });

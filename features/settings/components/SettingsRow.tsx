@@ -3,20 +3,18 @@ import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { RowText, type RowTextProps } from '@/components/RowText';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 
-interface SettingsRowProps {
+interface SettingsRowProps extends RowTextProps {
   icon: IconName;
-  label: string;
-  description?: string;
   value?: string;
   /** Makes the whole row a switch. */
   isChecked?: boolean;
-  isDestructive?: boolean;
   onPress(): void;
 }
 
@@ -45,16 +43,7 @@ export function SettingsRow({
           <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
         </View>
       )}
-      <View style={styles.text}>
-        <AppText weight="semibold" color={isDestructive ? 'danger' : 'textPrimary'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="small" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} isDestructive={isDestructive} />
       <View aria-hidden style={styles.accessory}>
         {value !== undefined && (
           <AppText variant="label" color="primaryDark" isCompact>
@@ -76,16 +65,16 @@ export function SettingsRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   iconSquare: {
     width: 44,
     height: 44,
+    marginRight: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.lg,
     backgroundColor: COLORS.primaryTint,
   },
   destructiveIconSquare: { backgroundColor: COLORS.dangerTint },
-  text: { flex: 1, gap: 2, marginLeft: SPACING.md, marginRight: SPACING.sm },
   accessory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, pointerEvents: 'none' },
 });
