@@ -13,6 +13,10 @@ export interface TileRun {
   tile: MaskTile;
 }
 
+export function createEmptyBitmap({ width, height }: Size): Bitmap {
+  return { width, height, values: new Uint8Array(width * height) };
+}
+
 /**
  * Merges horizontally adjacent uniform tiles of one value. Any other tile is a run of its own.
  * A tile that `mask` does not hold counts as 0.

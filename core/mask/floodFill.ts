@@ -1,85 +1,114 @@
 'worklet';
 
-import { inflateRect } from '../geometry/rect';
-import type { Point } from '../geometry/types';
-import { getPixelRect } from './pixelRect';
-import { createEmptyBitmap, extractComponent, fillRegion, type Region } from './region';
+import type { Point, Size } from '../geometry/types';
+import { createEmptyBitmap } from './bitmap';
 import type { Bitmap } from './types';
 
-/** The largest color distance from the seed inside a flood-fill region, in 8-bit levels. */
-export const COLOR_TOLERANCE = 28;
-/** The part of a squared brightness difference that is ignored, so that shading splits no region. */
-export const BRIGHTNESS_DISCOUNT = 0.75;
+/** The largest RGB distance, in 8-bit levels, between a sample of the region and its local color. */
+export const COLOR_TOLERANCE = 30;
+/** How far the local color moves toward each accepted sample: it follows shading, but no edge. */
+const ADAPTATION_RATE = 1 / 32;
 
-/** In samples: how far outside the region its color can still be mixed into a pixel. */
-const BLEND_RADIUS = 1;
-/** In samples: how far outside the region the bounding object shows its own color. */
-const BORDER_RADIUS = 2;
+const REGION_COVERAGE = 255;
+const BORDER_COVERAGE = 254;
 
 export interface FloodFillSelection {
-  /** RGB in 8-bit levels. */
-  seedColor: number[];
-  /** 255 in the region and the blended samples around it, and 0 elsewhere. */
+  /** 255 in the region, 254 on the samples that border it, and 0 elsewhere. */
   coverage: Bitmap;
-  /** Along the region's edge, the color distance of the object that bounds it; 0 elsewhere. */
+  /** RGBA: the region's color around each covered sample, and transparent elsewhere. */
+  localColors: Uint8Array;
+  /** Along the border, the bounding object's distance from the local color; 0 elsewhere. */
   contrast: Bitmap;
 }
 
-/** Returns each visible sample's color distance from `seedColor`, and 0 for the others. */
-function computeColorDistances(samples: Bitmap, rgba: Uint8Array, seedColor: number[]): Bitmap {
-  const [seedRed, seedGreen, seedBlue] = seedColor;
-  const maskValues = samples.values;
-  const values = new Uint8Array(maskValues.length);
-  for (let offset = values.length - 1; offset >= 0; offset--) {
-    if (maskValues[offset] === 0) continue;
-    const red = rgba[offset * 4] - seedRed;
-    const green = rgba[offset * 4 + 1] - seedGreen;
-    const blue = rgba[offset * 4 + 2] - seedBlue;
-    const sum = red + green + blue;
-    const distance = Math.sqrt(
-      red * red + green * green + blue * blue - (BRIGHTNESS_DISCOUNT * sum * sum) / 3,
-    );
-    values[offset] = distance < 255 ? distance : 255;
-  }
-  return { ...samples, values };
+function getColorDistance(
+  rgba: Uint8Array,
+  offset: number,
+  localColors: Float32Array,
+  localOffset: number,
+): number {
+  const red = rgba[offset * 4] - localColors[localOffset * 4];
+  const green = rgba[offset * 4 + 1] - localColors[localOffset * 4 + 1];
+  const blue = rgba[offset * 4 + 2] - localColors[localOffset * 4 + 2];
+  return Math.sqrt(red * red + green * green + blue * blue);
 }
 
-function findSimilarSamples(samples: Bitmap, distances: Uint8Array): Bitmap {
-  const maskValues = samples.values;
-  const values = new Uint8Array(maskValues.length);
-  for (let offset = values.length - 1; offset >= 0; offset--) {
-    if (maskValues[offset] !== 0 && distances[offset] <= COLOR_TOLERANCE) values[offset] = 1;
-  }
-  return { ...samples, values };
-}
+/** A breadth-first search in which each sample inherits the local color of the one that reached it. */
+function growRegion(
+  samples: Bitmap,
+  rgba: Uint8Array,
+  seedOffset: number,
+): { coverage: Bitmap; localColors: Float32Array } {
+  const { width, values: maskValues } = samples;
+  const sampleCount = maskValues.length;
+  const values = new Uint8Array(sampleCount);
+  const localColors = new Float32Array(sampleCount * 4);
+  const queue = new Int32Array(sampleCount);
+  let queueLength = 0;
 
-/** Raises each value within `BORDER_RADIUS` of `centerOffset` to at least `minimum`. */
-function raiseNeighborhood(bitmap: Bitmap, centerOffset: number, minimum: number): void {
-  const { width, values } = bitmap;
-  const center = {
-    x: centerOffset % width,
-    y: Math.floor(centerOffset / width),
-    width: 1,
-    height: 1,
-  };
-  const rect = getPixelRect(inflateRect(center, BORDER_RADIUS), bitmap);
-  for (let y = rect.y; y < rect.y + rect.height; y++) {
-    const endOffset = y * width + rect.x + rect.width;
-    for (let offset = y * width + rect.x; offset < endOffset; offset++) {
-      if (values[offset] < minimum) values[offset] = minimum;
+  function visitSample(offset: number, parentOffset: number): void {
+    for (let channel = 0; channel < 3; channel++) {
+      const level = localColors[parentOffset * 4 + channel];
+      localColors[offset * 4 + channel] =
+        level + (rgba[offset * 4 + channel] - level) * ADAPTATION_RATE;
+    }
+    localColors[offset * 4 + 3] = 255;
+    const isInRegion =
+      maskValues[offset] !== 0 &&
+      getColorDistance(rgba, offset, localColors, parentOffset) <= COLOR_TOLERANCE;
+    values[offset] = isInRegion ? REGION_COVERAGE : BORDER_COVERAGE;
+    if (isInRegion) queue[queueLength++] = offset;
+  }
+
+  localColors.set(rgba.subarray(seedOffset * 4, seedOffset * 4 + 3), seedOffset * 4);
+  visitSample(seedOffset, seedOffset);
+  for (let queueIndex = 0; queueIndex < queueLength; queueIndex++) {
+    const offset = queue[queueIndex];
+    const x = offset % width;
+    if (x > 0 && values[offset - 1] === 0) visitSample(offset - 1, offset);
+    if (x < width - 1 && values[offset + 1] === 0) visitSample(offset + 1, offset);
+    if (offset >= width && values[offset - width] === 0) visitSample(offset - width, offset);
+    if (offset < sampleCount - width && values[offset + width] === 0) {
+      visitSample(offset + width, offset);
     }
   }
+  return { coverage: { ...samples, values }, localColors };
 }
 
-function computeEdgeContrast(region: Region, distances: Bitmap): Bitmap {
-  const border = createEmptyBitmap(distances);
-  fillRegion(border, region, BORDER_RADIUS, 1);
-  fillRegion(border, region, 0, 0);
-  const contrast = createEmptyBitmap(distances);
-  let offset = border.values.indexOf(1);
-  while (offset !== -1) {
-    raiseNeighborhood(contrast, offset, distances.values[offset]);
-    offset = border.values.indexOf(1, offset + 1);
+/** Returns the offsets of the 3 x 3 samples around `offset`. */
+function getNeighborhood({ width, height }: Size, offset: number): number[] {
+  const centerX = offset % width;
+  const centerY = Math.floor(offset / width);
+  const offsets: number[] = [];
+  for (let y = Math.max(centerY - 1, 0); y <= centerY + 1 && y < height; y++) {
+    for (let x = Math.max(centerX - 1, 0); x <= centerX + 1 && x < width; x++) {
+      offsets.push(y * width + x);
+    }
+  }
+  return offsets;
+}
+
+function computeBorderContrast(
+  coverage: Bitmap,
+  rgba: Uint8Array,
+  localColors: Float32Array,
+): Bitmap {
+  const contrast = createEmptyBitmap(coverage);
+  let borderOffset = coverage.values.indexOf(BORDER_COVERAGE);
+  while (borderOffset !== -1) {
+    const neighborhood = getNeighborhood(coverage, borderOffset);
+    let maxDistance = 0;
+    for (const offset of neighborhood) {
+      maxDistance = Math.max(
+        maxDistance,
+        getColorDistance(rgba, offset, localColors, borderOffset),
+      );
+    }
+    for (const offset of neighborhood) {
+      if (contrast.values[offset] < maxDistance)
+        contrast.values[offset] = Math.min(maxDistance, 255);
+    }
+    borderOffset = coverage.values.indexOf(BORDER_COVERAGE, borderOffset + 1);
   }
   return contrast;
 }
@@ -90,12 +119,10 @@ export function selectFloodFillRegion(
   rgba: Uint8Array,
   seed: Point,
 ): FloodFillSelection {
-  const seedOffset = seed.y * samples.width + seed.x;
-  const seedColor = Array.from(rgba.subarray(seedOffset * 4, seedOffset * 4 + 3));
-  const distances = computeColorDistances(samples, rgba, seedColor);
-  const region = extractComponent(findSimilarSamples(samples, distances.values), seedOffset);
-
-  const coverage = createEmptyBitmap(samples);
-  fillRegion(coverage, region, BLEND_RADIUS, 255);
-  return { seedColor, coverage, contrast: computeEdgeContrast(region, distances) };
+  const { coverage, localColors } = growRegion(samples, rgba, seed.y * samples.width + seed.x);
+  return {
+    coverage,
+    localColors: new Uint8Array(localColors),
+    contrast: computeBorderContrast(coverage, rgba, localColors),
+  };
 }

@@ -3,13 +3,8 @@
 import { getLongEdge } from '../geometry/rect';
 import { clamp } from '../geometry/scalar';
 import type { Point } from '../geometry/types';
-import {
-  createEmptyBitmap,
-  fillRegion,
-  findComponents,
-  getRegionArea,
-  type Region,
-} from './region';
+import { createEmptyBitmap } from './bitmap';
+import { fillRegion, findComponents, getRegionArea, type Region } from './components';
 import { SUBJECT_THRESHOLD } from './statistics';
 import type { Bitmap } from './types';
 

@@ -1,10 +1,10 @@
 'worklet';
 
 import { getMidpoint } from '../geometry/point';
-import { getBoundingRect, inflateRect } from '../geometry/rect';
+import { getBoundingRect, getShortEdge, inflateRect } from '../geometry/rect';
 import type { Point, Size } from '../geometry/types';
 import type { Stroke } from '../stroke';
-import { getTileIndices, TILE_SIZE } from './tiles';
+import { getTileIndices, groupTilesByBlock, TILE_SIZE } from './tiles';
 
 const ANTIALIASING_MARGIN = 2;
 
@@ -34,21 +34,35 @@ function splitCurve({ start, control, end }: QuadraticCurve): QuadraticCurve[] {
   ];
 }
 
-/** Returns every tile that `stroke` can change in a mask of `size`. */
-export function findStrokeTiles(size: Size, stroke: Stroke): number[] {
-  const tileIndices = new Set<number>();
-  const curves = getStrokeCurves(stroke);
-  for (let curve = curves.pop(); curve !== undefined; curve = curves.pop()) {
-    const hull = getBoundingRect([curve.start, curve.control, curve.end]);
-    const hullTiles = getTileIndices(
-      size,
-      inflateRect(hull, stroke.size / 2 + ANTIALIASING_MARGIN),
-    );
-    if (hullTiles.length > 0 && Math.min(hull.width, hull.height) > TILE_SIZE) {
-      curves.push(...splitCurve(curve));
+/** Returns every tile that a brush of `brushSize` along `curve` can change, possibly repeated. */
+function findCurveTiles(size: Size, curve: QuadraticCurve, brushSize: number): number[] {
+  const tileIndices: number[] = [];
+  const parts = [curve];
+  for (let part = parts.pop(); part !== undefined; part = parts.pop()) {
+    const hull = getBoundingRect([part.start, part.control, part.end]);
+    const hullTiles = getTileIndices(size, inflateRect(hull, brushSize / 2 + ANTIALIASING_MARGIN));
+    if (hullTiles.length > 0 && getShortEdge(hull) > TILE_SIZE) {
+      parts.push(...splitCurve(part));
     } else {
-      for (const tileIndex of hullTiles) tileIndices.add(tileIndex);
+      tileIndices.push(...hullTiles);
     }
   }
-  return Array.from(tileIndices);
+  return tileIndices;
+}
+
+/** Returns every tile that `stroke` can change in a mask of `size`, possibly repeated. */
+export function findStrokeTiles(size: Size, stroke: Stroke): number[] {
+  return getStrokeCurves(stroke).flatMap((curve) => findCurveTiles(size, curve, stroke.size));
+}
+
+/** Returns the curves of `stroke` that can change each block, in order, by block index. */
+export function groupCurvesByBlock(size: Size, stroke: Stroke): Record<number, QuadraticCurve[]> {
+  const curvesByBlock: Record<number, QuadraticCurve[]> = {};
+  for (const curve of getStrokeCurves(stroke)) {
+    for (const block of groupTilesByBlock(size, findCurveTiles(size, curve, stroke.size))) {
+      curvesByBlock[block.index] ??= [];
+      curvesByBlock[block.index].push(curve);
+    }
+  }
+  return curvesByBlock;
 }

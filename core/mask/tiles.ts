@@ -9,6 +9,7 @@ const BLOCK_SIZE = 4 * TILE_SIZE;
 
 /** A cell of a fixed, coarser grid. Drawing by block makes a result independent of its batch. */
 export interface TileBlock {
+  index: number;
   rect: Rect;
   tileIndices: number[];
 }
@@ -75,7 +76,11 @@ export function groupTilesByBlock(size: Size, tileIndices: readonly number[]): T
   const blocks: Record<number, TileBlock> = {};
   for (const tileIndex of tileIndices) {
     const blockIndex = getCellIndex(size, getTileRect(size, tileIndex), BLOCK_SIZE);
-    blocks[blockIndex] ??= { rect: getCellRect(size, blockIndex, BLOCK_SIZE), tileIndices: [] };
+    blocks[blockIndex] ??= {
+      index: blockIndex,
+      rect: getCellRect(size, blockIndex, BLOCK_SIZE),
+      tileIndices: [],
+    };
     blocks[blockIndex].tileIndices.push(tileIndex);
   }
   return Object.values(blocks);

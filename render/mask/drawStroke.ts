@@ -2,7 +2,8 @@
 
 import type { SkCanvas, SkPath } from '@shopify/react-native-skia';
 
-import { getStrokeCurves } from '@/core/mask/strokeGeometry';
+import { getDistance } from '@/core/geometry/point';
+import { getStrokeCurves, type QuadraticCurve } from '@/core/mask/strokeGeometry';
 import type { Stroke } from '@/core/stroke';
 
 import { runInDisposalScope } from '../disposal';
@@ -22,25 +23,27 @@ const BLUR_EXTENT_SIGMAS = 3;
 /** Leaves a path of 4 standard deviations in radius, so that even a dot's center is opaque. */
 const SIGMA_PER_SOFT_RADIUS = 1 / (BLUR_EXTENT_SIGMAS + 4);
 
-function createStrokePath(skia: SkiaApi, stroke: Stroke): SkPath {
+function createCurvePath(skia: SkiaApi, curves: QuadraticCurve[]): SkPath {
   return runInDisposalScope((disposeLater) => {
     const builder = disposeLater(skia.PathBuilder.Make());
-    builder.moveTo(stroke.points[0][0], stroke.points[0][1]);
-    for (const { control, end } of getStrokeCurves(stroke)) {
+    curves.forEach(({ start, control, end }, index) => {
+      const isConnected = index > 0 && getDistance(curves[index - 1].end, start) === 0;
+      if (!isConnected) builder.moveTo(start.x, start.y);
       builder.quadTo(control.x, control.y, end.x, end.y);
-    }
+    });
     return builder.build();
   });
 }
 
 /**
- * Draws the stroke's coverage in opaque white, in source space. The stroke is one blurred path, so
- * it does not build up where it crosses itself, and its soft edge ends at `stroke.size`.
+ * Draws `curves`, a part of `stroke`, with its brush. They form one blurred path, so coverage does
+ * not build up where they cross, and the soft edge ends at `stroke.size`.
  */
-export function drawStrokeCoverage(
+export function drawStrokeCurves(
   skia: SkiaApi,
   canvas: SkCanvas,
   stroke: Stroke,
+  curves: QuadraticCurve[],
   blendMode: BlendMode,
 ): void {
   runInDisposalScope((disposeLater) => {
@@ -56,6 +59,16 @@ export function drawStrokeCoverage(
     if (sigma > 0) {
       paint.setMaskFilter(disposeLater(skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma, true)));
     }
-    canvas.drawPath(disposeLater(createStrokePath(skia, stroke)), paint);
+    canvas.drawPath(disposeLater(createCurvePath(skia, curves)), paint);
   });
+}
+
+/** Draws the whole stroke's coverage in opaque white, in source space. */
+export function drawStrokeCoverage(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  stroke: Stroke,
+  blendMode: BlendMode,
+): void {
+  drawStrokeCurves(skia, canvas, stroke, getStrokeCurves(stroke), blendMode);
 }

@@ -1,33 +1,34 @@
 'worklet';
 
 import { readBitmapRect } from '@/core/mask/bitmap';
+import { groupCurvesByBlock, type QuadraticCurve } from '@/core/mask/strokeGeometry';
 import { createTile, getTileRect, groupTilesByBlock, type TileBlock } from '@/core/mask/tiles';
 import type { Bitmap, MaskTile, PartialMask, TileRecord } from '@/core/mask/types';
 import type { Stroke } from '@/core/stroke';
 
 import { BlendMode, type SkiaApi } from '../skia';
-import { drawStrokeCoverage } from './drawStroke';
+import { drawStrokeCurves } from './drawStroke';
 import { drawTiles } from './drawTiles';
 import { renderPixelBytes } from './pixels';
 
-export interface StrokeWithTiles {
+interface PartitionedStroke {
   stroke: Stroke;
-  /** The result of `findStrokeTiles`. */
-  tileIndices: number[];
+  curvesByBlock: Record<number, QuadraticCurve[]>;
 }
 
 function paintBlock(
   skia: SkiaApi,
   mask: PartialMask,
-  { rect, tileIndices }: TileBlock,
-  strokes: Stroke[],
+  { index, rect, tileIndices }: TileBlock,
+  strokes: PartitionedStroke[],
 ): Bitmap {
   const values = renderPixelBytes(skia, rect, 'alpha', (canvas) => {
     canvas.translate(-rect.x, -rect.y);
     drawTiles(skia, canvas, mask, tileIndices, BlendMode.SrcOver);
-    for (const stroke of strokes) {
+    for (const { stroke, curvesByBlock } of strokes) {
+      if (!(index in curvesByBlock)) continue;
       const blendMode = stroke.mode === 'erase' ? BlendMode.DstOut : BlendMode.SrcOver;
-      drawStrokeCoverage(skia, canvas, stroke, blendMode);
+      drawStrokeCurves(skia, canvas, stroke, curvesByBlock[index], blendMode);
     }
   });
   return { width: rect.width, height: rect.height, values };
@@ -42,15 +43,15 @@ function paintBlock(
 export function paintTiles(
   skia: SkiaApi,
   mask: PartialMask,
-  strokes: StrokeWithTiles[],
+  strokes: readonly Stroke[],
 ): TileRecord {
-  const tileSets = strokes.map(({ tileIndices }) => new Set(tileIndices));
+  const partitionedStrokes = strokes.map((stroke) => ({
+    stroke,
+    curvesByBlock: groupCurvesByBlock(mask, stroke),
+  }));
   const paintedTiles: Record<number, MaskTile> = {};
   for (const block of groupTilesByBlock(mask, Object.keys(mask.tiles).map(Number))) {
-    const blockStrokes = strokes
-      .filter((_, index) => block.tileIndices.some((tileIndex) => tileSets[index].has(tileIndex)))
-      .map(({ stroke }) => stroke);
-    const bitmap = paintBlock(skia, mask, block, blockStrokes);
+    const bitmap = paintBlock(skia, mask, block, partitionedStrokes);
     for (const tileIndex of block.tileIndices) {
       const rect = getTileRect(mask, tileIndex);
       const rectInBlock = { ...rect, x: rect.x - block.rect.x, y: rect.y - block.rect.y };

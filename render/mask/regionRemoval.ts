@@ -5,7 +5,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { createRectFromSize } from '@/core/geometry/rect';
 import type { Point, Rect } from '@/core/geometry/types';
 import { getSampledArea, getScanStep, sampleMask } from '@/core/mask/bitmap';
-import { BRIGHTNESS_DISCOUNT, COLOR_TOLERANCE, selectFloodFillRegion } from '@/core/mask/floodFill';
+import { COLOR_TOLERANCE, selectFloodFillRegion } from '@/core/mask/floodFill';
 import { selectStrayComponent } from '@/core/mask/strayComponent';
 import { createTile, getTileRect } from '@/core/mask/tiles';
 import type { Bitmap, Mask, MaskTile, TileRecord } from '@/core/mask/types';
@@ -15,25 +15,22 @@ import { runInDisposalScope } from '../disposal';
 import { createImageShader, getImageSize } from '../image';
 import { BlendMode, FilterMode, type SkiaApi } from '../skia';
 import { drawTiles } from './drawTiles';
-import { renderPixelBytes } from './pixels';
+import { createImageFromBytes, renderPixelBytes } from './pixels';
 import { compileShader, createBitmapShader } from './shading';
 import { renderUpscaledMask } from './tiling';
 
-/** Decides each full-size pixel near the region's border by how much of the seed color it holds. */
+/** Covers each full-size pixel near the region's border by how much of the local color it holds. */
 const FLOOD_FILL_EDGE_SKSL = `
 uniform shader source;
-uniform shader coverage;
+uniform shader localColors;
 uniform shader contrast;
-uniform float3 seedColor;
 uniform float tolerance;
-uniform float brightnessDiscount;
 
 half4 main(float2 point) {
-  float reach = saturate(2.0 * coverage.eval(point).a);
-  float3 difference = source.eval(point).rgb - seedColor;
-  float sum = difference.r + difference.g + difference.b;
-  float colorDistance = sqrt(dot(difference, difference) - brightnessDiscount * sum * sum / 3.0);
-  float opaqueDistance = max(0.9 * contrast.eval(point).a, 1.2 * tolerance);
+  float4 localColor = unpremul(localColors.eval(point));
+  float reach = saturate(2.0 * localColor.a);
+  float colorDistance = distance(source.eval(point).rgb, localColor.rgb);
+  float opaqueDistance = max(contrast.eval(point).a - 0.5 * tolerance, 1.5 * tolerance);
   return half4(reach * saturate((opaqueDistance - colorDistance) / (opaqueDistance - tolerance)));
 }`;
 
@@ -48,16 +45,16 @@ function renderFloodFillCoverage(
   const rgba = renderPixelBytes(skia, samples, 'rgba', (canvas) =>
     drawImageRegion(canvas, source, sampledArea, samples),
   );
-  const { seedColor, coverage, contrast } = selectFloodFillRegion(samples, rgba, seed);
+  const { coverage, localColors, contrast } = selectFloodFillRegion(samples, rgba, seed);
   return runInDisposalScope((disposeLater) => {
     const effect = disposeLater(compileShader(skia, FLOOD_FILL_EDGE_SKSL));
-    const levels = [...seedColor, COLOR_TOLERANCE].map((level) => level / 255);
+    const colorImage = disposeLater(createImageFromBytes(skia, localColors, samples, 'rgba'));
     const children = [
       disposeLater(createImageShader(skia, source, sourceRect, FilterMode.Nearest)),
-      disposeLater(createBitmapShader(skia, coverage, sampledArea)),
+      disposeLater(createImageShader(skia, colorImage, sampledArea, FilterMode.Linear)),
       disposeLater(createBitmapShader(skia, contrast, sampledArea)),
     ];
-    const shader = effect.makeShaderWithChildren([...levels, BRIGHTNESS_DISCOUNT], children);
+    const shader = effect.makeShaderWithChildren([COLOR_TOLERANCE / 255], children);
     return renderUpscaledMask(skia, sourceRect, coverage, sampledArea, disposeLater(shader));
   });
 }

@@ -2,7 +2,7 @@
 
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
-import { createRectFromSize, inflateRect, scaleSize } from '@/core/geometry/rect';
+import { inflateRect, scaleSize } from '@/core/geometry/rect';
 import type { Rect, Size } from '@/core/geometry/types';
 import { findUniformValue, getTileRuns, readBitmapRect } from '@/core/mask/bitmap';
 import { convertRectToImage, getPixelRect, splitIntoCells } from '@/core/mask/pixelRect';

@@ -19,14 +19,10 @@ export async function paintStrokes(
   mask: Mask,
   strokes: readonly Stroke[],
 ): Promise<Mask> {
-  const strokesWithTiles = strokes.map((stroke) => ({
-    stroke,
-    tileIndices: findStrokeTiles(mask, stroke),
-  }));
-  const touchedTiles = strokesWithTiles.flatMap(({ tileIndices }) => tileIndices);
+  const touchedTiles = strokes.flatMap((stroke) => findStrokeTiles(mask, stroke));
   if (touchedTiles.length === 0) return mask;
   const touchedMask = selectTiles(mask, touchedTiles);
-  return replaceTiles(mask, await pixelWorker.runTask(paintTiles, touchedMask, strokesWithTiles));
+  return replaceTiles(mask, await pixelWorker.runTask(paintTiles, touchedMask, strokes));
 }
 
 /** Rejects when `pngBytes` is truncated or is not a PNG. */

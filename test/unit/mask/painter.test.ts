@@ -3,10 +3,13 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createOpaqueMask, findChangedTiles, getMaskValue } from '@/core/mask/tiles';
 import type { Stroke } from '@/core/stroke';
+import { drawStrokeCoverage } from '@/render/mask/drawStroke';
+import { renderPixelBytes } from '@/render/mask/pixels';
+import { BlendMode } from '@/render/skia';
 import { paintStrokes } from '@/services/mask/maskOperations';
 import { getMaxDifference } from '@/test/support/images';
 
-import { createStroke, createTestMask, pixelWorker, readMaskValues } from './support';
+import { createStroke, createTestMask, pixelWorker, readMaskValues, skia } from './support';
 
 const SIZE = { width: 403, height: 381 };
 const OPAQUE_MASK = createOpaqueMask(SIZE);
@@ -131,6 +134,21 @@ describe('paintStrokes', () => {
       ),
       { seed: 3, numRuns: 25 },
     ));
+
+  it('matches the live overlay for a stroke that leaves and reenters a block', async () => {
+    const points = Array.from({ length: 120 }, (_, index): [number, number] => [
+      220 + 150 * Math.sin(index / 8),
+      20 + 3 * index,
+    ]);
+    const stroke = createStroke({ mode: 'restore', softness: 100, points });
+
+    const mask = await paintStrokes(pixelWorker, EMPTY_MASK, [stroke]);
+
+    const overlay = renderPixelBytes(skia, SIZE, 'alpha', (canvas) =>
+      drawStrokeCoverage(skia, canvas, stroke, BlendMode.SrcOver),
+    );
+    expect(getMaxDifference(readMaskValues(mask), overlay)).toBeLessThan(10);
+  });
 
   it('shares the untouched tiles with the previous mask', async () => {
     const stroke = createStroke({ size: 10, points: [[160, 32]] });

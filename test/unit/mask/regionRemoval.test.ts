@@ -71,7 +71,7 @@ describe.each([400, 3000])('removeMaskRegion on a ring of ink in a source %i px 
   const getHoleCoverage = createDisk(center, 90);
   const getOuterCoverage = createDisk(center, 102);
   const source = createSkiaImage(skia, size, (x, y) => {
-    const shadedPaper = [240, 235, 220].map((level) => level - y / 10);
+    const shadedPaper = [240, 235, 220].map((level) => level - y / 4);
     return mixColors(shadedPaper, [20, 30, 90], getOuterCoverage(x, y) - getHoleCoverage(x, y));
   });
 
@@ -98,5 +98,23 @@ describe.each([400, 3000])('removeMaskRegion on a ring of ink in a source %i px 
     expect(
       getMaxDifference(readMaskValues(await tapHole()), readMaskValues(expectedMask)),
     ).toBeLessThan(64);
+  });
+});
+
+describe('removeMaskRegion on paper with a hairline', () => {
+  it('keeps a line that is thinner than one sample of the flood fill', async () => {
+    const size = { width: 4096, height: 128 };
+    const source = createSkiaImage(skia, size, (x, y) =>
+      x > 100 && x < 300 && (y === 70 || y === 71) ? [20, 20, 20, 255] : [240, 240, 240, 255],
+    );
+
+    const mask = await removeMaskRegion(pixelWorker, createOpaqueMask(size), source, {
+      x: 20,
+      y: 20,
+    });
+
+    expect([69, 70, 71, 72].map((y) => getMaskValue(mask!, { x: 200, y }))).toEqual([
+      0, 255, 255, 0,
+    ]);
   });
 });

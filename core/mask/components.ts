@@ -1,7 +1,7 @@
 'worklet';
 
 import { inflateRect } from '../geometry/rect';
-import type { Rect, Size } from '../geometry/types';
+import type { Rect } from '../geometry/types';
 import { getPixelRect } from './pixelRect';
 import type { Bitmap } from './types';
 
@@ -9,7 +9,7 @@ import type { Bitmap } from './types';
 export type Region = Rect[];
 
 /** Returns 1 for each pixel of `bitmap` with a value of at least `threshold`, and 0 elsewhere. */
-export function thresholdBitmap({ width, height, values }: Bitmap, threshold: number): Bitmap {
+function thresholdBitmap({ width, height, values }: Bitmap, threshold: number): Bitmap {
   const flags = new Uint8Array(values.length);
   for (let offset = values.length - 1; offset >= 0; offset--) {
     if (values[offset] >= threshold) flags[offset] = 1;
@@ -18,7 +18,7 @@ export function thresholdBitmap({ width, height, values }: Bitmap, threshold: nu
 }
 
 /** Clears the 8-connected component of nonzero `flags` at `seedOffset`, and returns it. */
-export function extractComponent(flags: Bitmap, seedOffset: number): Region {
+function extractComponent(flags: Bitmap, seedOffset: number): Region {
   const { width, height, values } = flags;
   const region: Region = [];
   const seedOffsets = [seedOffset];
@@ -63,10 +63,6 @@ export function findComponents(bitmap: Bitmap, threshold: number): Region[] {
 
 export function getRegionArea(region: Region): number {
   return region.reduce((area, span) => area + span.width, 0);
-}
-
-export function createEmptyBitmap({ width, height }: Size): Bitmap {
-  return { width, height, values: new Uint8Array(width * height) };
 }
 
 /** Sets the pixels of `region`, dilated by `radius`, to `value`. */
