@@ -5,8 +5,7 @@ import type { SkiaApi } from '@/render/skia';
 import type { PixelWorker } from '../interfaces';
 
 export function createPixelWorker(skia: SkiaApi): PixelWorker {
-  // Tasks are synchronous, so the runtime needs neither timers nor their thread.
-  const runtime = createWorkletRuntime({ name: 'pixel-worker', enableEventLoop: false });
+  const runtime = createWorkletRuntime({ name: 'pixel-worker' });
 
   return {
     runTask(task, ...taskArguments) {
