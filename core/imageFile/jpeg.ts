@@ -25,11 +25,11 @@ async function findMarkerOffset(source: ByteSource, startOffset: number): Promis
 }
 
 async function isScanComplete(source: ByteSource, scanOffset: number): Promise<boolean> {
-  const signatureOffset = source.byteLength - SAMSUNG_TRAILER_SIGNATURE.length;
-  if (await containsEndMarker(source, SAMSUNG_TRAILER_SIGNATURE, signatureOffset)) return true;
   // Scan data never contains the end marker and the EXIF thumbnail precedes the scan. Any match
   // is therefore the image's own end, or lies in a gain map or video that follows it.
-  return containsEndMarker(source, [MARKER_PREFIX, END_OF_IMAGE], scanOffset);
+  if (await containsEndMarker(source, [MARKER_PREFIX, END_OF_IMAGE], scanOffset)) return true;
+  const signatureOffset = source.byteLength - SAMSUNG_TRAILER_SIGNATURE.length;
+  return containsEndMarker(source, SAMSUNG_TRAILER_SIGNATURE, signatureOffset);
 }
 
 export const JPEG_PARSER: HeaderParser = {
