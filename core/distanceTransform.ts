@@ -5,7 +5,7 @@ import type { Size } from './geometry/types';
 /** The contour lies where alpha crosses this value. */
 const CONTOUR_ALPHA = 127.5;
 
-/** Offsets of the neighbors that a forward sweep has already visited. */
+/** Offsets of the neighbors that a forward sweep has already visited, the one in its row first. */
 const NEIGHBOR_OFFSETS_X = [-1, -1, 0, 1];
 const NEIGHBOR_OFFSETS_Y = [0, -1, -1, -1];
 
@@ -24,14 +24,14 @@ export function computeDistanceField(
   const nearestX = new Float32Array(width * height);
   const nearestY = new Float32Array(width * height);
 
-  function relaxPixel(x: number, y: number, direction: 1 | -1): void {
+  function relaxPixel(x: number, y: number, direction: 1 | -1, neighborCount: 1 | 4): void {
     const index = y * width + x;
     const alpha = alphaBytes[index];
     if (alpha > CONTOUR_ALPHA) {
       field[index] = 255;
       return;
     }
-    for (let neighbor = 0; neighbor < NEIGHBOR_OFFSETS_X.length; neighbor++) {
+    for (let neighbor = 0; neighbor < neighborCount; neighbor++) {
       const offsetX = NEIGHBOR_OFFSETS_X[neighbor] * direction;
       const offsetY = NEIGHBOR_OFFSETS_Y[neighbor] * direction;
       const neighborIndex = index + offsetY * width + offsetX;
@@ -52,13 +52,14 @@ export function computeDistanceField(
     }
   }
 
-  function relaxRow(y: number): void {
-    for (let x = 1; x < width - 1; x++) relaxPixel(x, y, 1);
-    for (let x = width - 2; x > 0; x--) relaxPixel(x, y, -1);
-  }
-
   // Border pixels are skipped and stay 0, so every visited pixel has eight neighbors.
-  for (let y = 1; y < height - 1; y++) relaxRow(y);
-  for (let y = height - 2; y > 0; y--) relaxRow(y);
+  for (let y = 1; y < height - 1; y++) {
+    for (let x = 1; x < width - 1; x++) relaxPixel(x, y, 1, 4);
+    for (let x = width - 2; x > 0; x--) relaxPixel(x, y, -1, 1);
+  }
+  for (let y = height - 2; y > 0; y--) {
+    for (let x = width - 2; x > 0; x--) relaxPixel(x, y, -1, 4);
+    for (let x = 1; x < width - 1; x++) relaxPixel(x, y, 1, 1);
+  }
   return field;
 }

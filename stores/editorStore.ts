@@ -4,6 +4,7 @@ import type { Size } from '@/core/geometry/types';
 import type { BrushSettings } from '@/core/interaction/types';
 import { findLayer } from '@/core/layers';
 import { getImageSize } from '@/render/image';
+import { coversRequirements, getRequiredEffects } from '@/render/scene/effectImages';
 import type { EditorSession, EditorSnapshot } from '@/services/editor/types';
 import type { Haptics } from '@/services/interfaces';
 
@@ -41,6 +42,17 @@ export interface EditorState extends EditorSnapshot {
 }
 
 export type EditorStore = StoreApi<EditorState>;
+
+/** True while the canvas waits for pixel work that can take more than 300 ms. */
+export function selectIsBusy(state: EditorState): boolean {
+  const hasEffects = coversRequirements(
+    state.preview.images.effects,
+    getRequiredEffects(state.doc),
+  );
+  return (
+    state.isRemovingRegion || state.isReplayingHistory || !(hasEffects || state.hasPreviewFailed)
+  );
+}
 
 function getSnapshotState(
   snapshot: EditorSnapshot,

@@ -12,7 +12,7 @@ import { createImageFromBytes, renderPixelBytes } from '../mask/pixels';
 import type { SkiaApi } from '../skia';
 import type { DistanceField } from './types';
 
-const FIELD_LONG_EDGE = 400;
+const FIELD_LONG_EDGE = 360;
 
 /** The range exceeds the widest outline by this factor, which leaves room for antialiasing. */
 const RANGE_FACTOR = 1.2;

@@ -11,6 +11,8 @@ import type { DrawContext } from './context';
 
 /** The most image pixels per output pixel that the shader's samples cover. */
 export const MAX_DOWNSCALE_FACTOR = 4;
+/** Below this factor, the filter is practically one bilinear sample. */
+export const MIN_DOWNSCALE_FACTOR = 1.25;
 
 /**
  * A tent filter over every covered pixel. Mipmaps alias stripes whose period is not a power of two.
@@ -20,31 +22,34 @@ export const DOWNSCALE_SHADER_SOURCE = `
 uniform shader image;
 uniform float factor;
 
-const int PAIR_COUNT = ${MAX_DOWNSCALE_FACTOR};
+// Yields, along one axis, the positions and normalized weights of four samples.
+void getSamples(float center, out float4 positions, out float4 weights) {
+  float4 firstPixels = floor(center - factor + 0.5) + float4(0.5, 2.5, 4.5, 6.5);
+  float4 secondWeights = max(factor - abs(firstPixels + 1 - center), 0);
+  float4 pairWeights = max(factor - abs(firstPixels - center), 0) + secondWeights;
+  positions = firstPixels + secondWeights / max(pairWeights, 0.0001);
+  weights = pairWeights / dot(pairWeights, float4(1));
+}
 
-// Returns the sample position and the summed weight of the pixels at first and first + 1.
-float2 getPairSample(float first, float center) {
-  float2 weights = saturate(1 - abs(float2(first, first + 1) - center) / factor);
-  float weightSum = weights.x + weights.y;
-  return float2(first + weights.y / max(weightSum, 0.0001), weightSum);
+float4 sampleRow(float4 x, float4 weights, float y) {
+  float4 color = weights[0] * image.eval(float2(x[0], y)) + weights[1] * image.eval(float2(x[1], y));
+  if (factor > 2) {
+    color += weights[2] * image.eval(float2(x[2], y)) + weights[3] * image.eval(float2(x[3], y));
+  }
+  return color;
 }
 
 half4 main(float2 position) {
-  float2 first = floor(position - factor + 0.5) + 0.5;
-  float4 colorSum = float4(0);
-  float weightSum = 0;
-  for (int row = 0; row < PAIR_COUNT; row++) {
-    if (float(row) >= factor) break;
-    float2 vertical = getPairSample(first.y + 2 * float(row), position.y);
-    for (int column = 0; column < PAIR_COUNT; column++) {
-      if (float(column) >= factor) break;
-      float2 horizontal = getPairSample(first.x + 2 * float(column), position.x);
-      float weight = horizontal.y * vertical.y;
-      colorSum += weight * image.eval(float2(horizontal.x, vertical.x));
-      weightSum += weight;
-    }
+  float4 x, xWeights, y, yWeights;
+  getSamples(position.x, x, xWeights);
+  getSamples(position.y, y, yWeights);
+  float4 color = yWeights[0] * sampleRow(x, xWeights, y[0]);
+  color += yWeights[1] * sampleRow(x, xWeights, y[1]);
+  if (factor > 2) {
+    color += yWeights[2] * sampleRow(x, xWeights, y[2]);
+    color += yWeights[3] * sampleRow(x, xWeights, y[3]);
   }
-  return half4(colorSum / weightSum);
+  return half4(color);
 }`;
 
 /** Maps `image` onto `rect`, for drawing at `factor` image pixels per output pixel. */

@@ -12,7 +12,7 @@ import { drawStrokeCoverage } from '../mask/drawStroke';
 import { BlendMode, ClipOp, FilterMode } from '../skia';
 import { createSubjectColorFilter } from './colorFilter';
 import type { DrawContext } from './context';
-import { createDownscaleShader } from './downscale';
+import { createDownscaleShader, MIN_DOWNSCALE_FACTOR } from './downscale';
 import { createEdgeFilter, getEdgeDepth } from './edge';
 import { applySharpness } from './sharpness';
 
@@ -32,7 +32,7 @@ function drawAdjustedImage(
 
   const imageScale = image.width() / sourceRect.width;
   const downscaleFactor = imageScale / (pixelScale * doc.subjectTransform.scale);
-  const downscalesExactly = context.sampling === 'exact' && downscaleFactor > 1;
+  const downscalesExactly = context.sampling === 'exact' && downscaleFactor >= MIN_DOWNSCALE_FACTOR;
   const showsPixels = imageScale >= 1 && downscaleFactor <= 1 / MIN_NEAREST_SAMPLING_SCALE;
   // Border pixels are extended by `margin`, so the edge filter leaves the photo's border intact.
   const margin = BLUR_EXTENT_IN_SIGMAS * getEdgeDepth(context);

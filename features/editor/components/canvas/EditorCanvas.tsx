@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Checkerboard } from '@/components/Checkerboard';
 import type { Size } from '@/core/geometry/types';
 import { useAppStatusListener } from '@/hooks/useAppStatusListener';
+import { selectIsBusy } from '@/stores/editorStore';
 
 import { useCanvasGesture } from '../../hooks/useCanvasGesture';
 import { useCanvasState } from '../../hooks/useCanvasState';
@@ -33,7 +34,7 @@ interface EditorCanvasProps {
 }
 
 export function EditorCanvas({ canvasSize, ref }: EditorCanvasProps): ReactElement {
-  const isRemovingRegion = useEditorState((state) => state.isRemovingRegion);
+  const isBusy = useEditorState(selectIsBusy);
   const context = useInteractionContext(canvasSize);
   const canvasState = useCanvasState(context);
   const { view, commitViewport } = useViewport(context, canvasState.viewport);
@@ -74,7 +75,7 @@ export function EditorCanvas({ canvasSize, ref }: EditorCanvasProps): ReactEleme
       {selectedLayerId !== null && (
         <SelectionControls canvasState={canvasState} layerId={selectedLayerId} />
       )}
-      {isRemovingRegion && <StatusLabel text="Removing…" />}
+      {isBusy && <StatusLabel text="Working…" />}
     </>
   );
 }
