@@ -13,7 +13,6 @@ import {
   createRectFromSize,
   getContainScale,
   getLongEdge,
-  inflateRect,
   intersectRects,
   roundRectOutward,
 } from './rect';
@@ -28,6 +27,9 @@ const MAX_OVERSCROLL = 64;
 /** The preview may be upscaled by this factor before a detail region is needed. */
 const MAX_PREVIEW_UPSCALE = 1.05;
 
+/** Handles stay this many dp from the canvas edges, and so out of Android's back gesture zone. */
+export const HANDLE_MARGIN: Point = { x: 32, y: 18 };
+
 export interface Viewport {
   /** 1 fits the output in the canvas. */
   zoom: number;
@@ -40,8 +42,8 @@ export interface CanvasView {
   doc: EditDoc;
   sourceSize: Size;
   canvasSize: Size;
-  /** Space around the output at zoom 1, in dp. */
-  padding: number;
+  /** Leaves space around the output at zoom 1 for the crop handles. */
+  hasHandleMargin: boolean;
   viewport: Viewport;
 }
 
@@ -53,9 +55,12 @@ export interface DetailRegion {
 
 export const DEFAULT_VIEWPORT: Viewport = { zoom: 1, offset: { x: 0, y: 0 } };
 
-function getFitScale({ doc, sourceSize, canvasSize, padding }: CanvasView): number {
-  const availableRect = inflateRect(createRectFromSize(canvasSize), -padding);
-  return getContainScale(getOutputSize(doc, sourceSize), availableRect);
+function getFitScale({ doc, sourceSize, canvasSize, hasHandleMargin }: CanvasView): number {
+  const margin = hasHandleMargin ? HANDLE_MARGIN : { x: 0, y: 0 };
+  return getContainScale(getOutputSize(doc, sourceSize), {
+    width: canvasSize.width - 2 * margin.x,
+    height: canvasSize.height - 2 * margin.y,
+  });
 }
 
 export function getOutputToScreenMatrix(view: CanvasView): Matrix {

@@ -6,16 +6,14 @@ import { composeMatrices, getMatrixScale, invertMatrix, transformPoint } from '.
 import { containsPoint, getRectCorners } from '../geometry/rect';
 import { clamp } from '../geometry/scalar';
 import type { Matrix, Point, Rect } from '../geometry/types';
-import { getSceneToScreenMatrix, type CanvasView } from '../geometry/viewport';
+import { getSceneToScreenMatrix, HANDLE_MARGIN, type CanvasView } from '../geometry/viewport';
 import { sortLayersByDrawOrder } from '../layers';
-import { HANDLE_EDGE_MARGIN } from './view';
 
 // Lengths are in dp.
 const MIN_TOUCH_LENGTH = 44;
 /** Keeps the corner controls of a small layer from covering it. */
-const MIN_SELECTION_LENGTH = 68;
+const MIN_SELECTION_LENGTH = 76;
 const SELECTION_PADDING = 6;
-const CONTROL_VERTICAL_MARGIN = 22;
 
 function getLayerToScreenMatrix(layer: Layer, view: CanvasView): Matrix {
   return composeMatrices(
@@ -90,7 +88,7 @@ export function getSelectionControlPoint(
   const corner = getSelectionCorners(layer, layerSizes, view)[CONTROL_CORNER_INDEXES[control]];
   const { width, height } = view.canvasSize;
   return {
-    x: clamp(corner.x, HANDLE_EDGE_MARGIN, width - HANDLE_EDGE_MARGIN),
-    y: clamp(corner.y, CONTROL_VERTICAL_MARGIN, height - CONTROL_VERTICAL_MARGIN),
+    x: clamp(corner.x, HANDLE_MARGIN.x, width - HANDLE_MARGIN.x),
+    y: clamp(corner.y, HANDLE_MARGIN.y, height - HANDLE_MARGIN.y),
   };
 }

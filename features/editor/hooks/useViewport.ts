@@ -34,7 +34,7 @@ export function useViewport(
   const view = useMemo(() => getCanvasView(doc, viewport, context), [doc, viewport, context]);
 
   const outputSize = getOutputSize(view.doc, view.sourceSize);
-  const layoutKey = `${outputSize.width}x${outputSize.height}+${view.padding}`;
+  const layoutKey = [outputSize.width, outputSize.height, view.hasHandleMargin].join();
   const [previousLayoutKey, setPreviousLayoutKey] = useState(layoutKey);
   if (layoutKey !== previousLayoutKey) {
     setPreviousLayoutKey(layoutKey);

@@ -37,7 +37,13 @@ export function ExportPreview({ session, doc, maxSize }: ExportPreviewProps): Re
   );
 
   useEffect(() => {
-    const view = { doc, sourceSize, canvasSize: rect, padding: 0, viewport: DEFAULT_VIEWPORT };
+    const view = {
+      doc,
+      sourceSize,
+      canvasSize: rect,
+      hasHandleMargin: false,
+      viewport: DEFAULT_VIEWPORT,
+    };
     const previewSize = getImageSize(session.getSnapshot().preview.images.subject.cutout);
     session.setDetailRegion(getDetailRegion(view, pixelRatio, getLongEdge(previewSize)));
     session.setAdditionalEffects(getRequiredEffects(doc));

@@ -10,6 +10,8 @@ import { SPACING } from '@/constants/spacing';
 
 interface ActionTileProps {
   label: string;
+  /** Displayed instead of `label`. */
+  text?: string;
   icon: IconName;
   /** Clockwise degrees. */
   iconRotation?: number;
@@ -19,6 +21,7 @@ interface ActionTileProps {
 
 export function ActionTile({
   label,
+  text = label,
   icon,
   iconRotation = 0,
   isPrimary = false,
@@ -42,7 +45,7 @@ export function ActionTile({
         isCompact
         numberOfLines={2}
       >
-        {label}
+        {text}
       </AppText>
     </Touchable>
   );

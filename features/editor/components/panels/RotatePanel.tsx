@@ -15,6 +15,7 @@ export function RotatePanel(): ReactElement {
           <ActionTile
             {...tileProps}
             key={tileProps.label}
+            text={tileProps.label.replace(' ', '\n')}
             onPress={() => session.updateDoc(update)}
           />
         ))}
