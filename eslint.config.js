@@ -62,6 +62,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // A worklet copies its imports when it is defined, so an import cycle leaves one undefined.
+    files: ['{core,render}/**/*.ts'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     files: ['render/**/*.ts'],
     rules: { 'worklets/require-file-directive': 'error' },
   },

@@ -39,3 +39,9 @@ it.each([
 ])('allows %s to import %s', async (filePath, specifier) => {
   expect(await lintImport(filePath, specifier)).toEqual([]);
 });
+
+it('forbids an import cycle between worklet files', async () => {
+  const source = "export { drawScene } from './scene/drawScene';";
+
+  expect(await lintSource('render/disposal.ts', source, /no-cycle$/)).toHaveLength(1);
+});
