@@ -31,7 +31,7 @@ const VARIANTS = {
 const SIZES = {
   small: { phoneHeight: 36, tabletHeight: 50, padding: SPACING.md, textVariant: 'label' },
   medium: { phoneHeight: 44, tabletHeight: 60, padding: SPACING.md, textVariant: 'body' },
-  large: { phoneHeight: 52, tabletHeight: 70, padding: SPACING.xl, textVariant: 'body' },
+  large: { phoneHeight: 52, tabletHeight: 70, padding: SPACING.lg, textVariant: 'body' },
 } as const;
 
 export type ButtonVariant = keyof typeof VARIANTS;

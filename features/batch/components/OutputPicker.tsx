@@ -36,7 +36,7 @@ function CustomOutputs({ output, onChange }: OutputPickerProps): ReactElement {
       {templates.length > 0 && (
         <SizeCard
           label="Style of one draft"
-          detail="Its background, frame, effects and text on all"
+          detail="Copy its background, frame and text"
           icon="copy"
           isSelected={output.kind === 'style'}
           onPress={() => selectTemplate(templates[0].id)}

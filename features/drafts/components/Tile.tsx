@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,7 +11,7 @@ import { SHADOWS } from '@/constants/shadows';
 import { SPACING } from '@/constants/spacing';
 import type { StoragePath } from '@/services/interfaces';
 
-import { BADGES, type BadgeId } from '../config/badges';
+import { BADGES, type Badge, type BadgeId } from '../config/badges';
 import { Thumbnail, type ThumbnailFit } from './Thumbnail';
 
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
@@ -27,52 +27,50 @@ export interface TileContent {
   badgeId?: BadgeId | null;
 }
 
-interface TileProps extends TileContent {
+interface TileBodyProps extends TileContent {
   thumbnailFit?: ThumbnailFit;
-  accessibilityRole?: 'button' | 'checkbox' | 'radio';
   /** Undefined when the tile is not selectable. */
   isSelected?: boolean;
+}
+
+interface TileProps extends TileBodyProps {
+  accessibilityRole?: 'button' | 'checkbox' | 'radio';
   onPress?(): void;
   onLongPress?(): void;
 }
 
 function StateBadge({ badgeId }: { badgeId: BadgeId }): ReactElement {
-  const { label, icon, fill, content } = BADGES[badgeId];
+  const { label, icon, fill, content, isIconOnly = false }: Badge = BADGES[badgeId];
   return (
-    <View style={[styles.badge, { backgroundColor: COLORS[fill] }]}>
+    <View style={[styles.badge, isIconOnly && styles.iconBadge, { backgroundColor: COLORS[fill] }]}>
       <Icon name={icon} size={12} color={content} />
-      <AppText variant="tiny" weight="semibold" color={content} isCompact style={styles.badgeLabel}>
-        {label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText
+          variant="tiny"
+          weight="semibold"
+          color={content}
+          isCompact
+          style={styles.badgeLabel}
+        >
+          {label}
+        </AppText>
+      )}
     </View>
   );
 }
 
-export function Tile({
+/** Memoized, because every autosave and batch step renders the whole grid again. */
+const TileBody = memo(function TileBody({
   title,
   detail,
   thumbnailPath,
   thumbnailFit = 'cover',
   placeholderIcon = 'image',
   badgeId = null,
-  accessibilityRole,
   isSelected,
-  onPress,
-  onLongPress,
-}: TileProps): ReactElement {
-  const labelParts = [title, detail, badgeId === null ? undefined : BADGES[badgeId].label];
+}: TileBodyProps): ReactElement {
   return (
-    <Touchable
-      accessibilityRole={accessibilityRole}
-      accessibilityLabel={labelParts.filter((part) => part !== undefined).join(', ')}
-      aria-checked={isSelected}
-      accessibilityActions={onLongPress === undefined ? undefined : LONG_PRESS_ACTIONS}
-      onAccessibilityAction={onLongPress}
-      isDisabled={onPress === undefined}
-      onPress={onPress}
-      onLongPress={onLongPress}
-      style={styles.tile}
-    >
+    <>
       <View style={styles.picture}>
         {thumbnailPath === undefined ? (
           <Icon name={placeholderIcon} size={32} color="iconIdle" />
@@ -95,7 +93,32 @@ export function Tile({
           </AppText>
         )}
       </View>
-      {isSelected === true && <View style={styles.selectionBorder} />}
+      <View style={[styles.border, isSelected === true && styles.selectedBorder]} />
+    </>
+  );
+});
+
+export function Tile({
+  accessibilityRole,
+  onPress,
+  onLongPress,
+  ...bodyProps
+}: TileProps): ReactElement {
+  const { title, detail, badgeId = null, isSelected } = bodyProps;
+  const labelParts = [title, detail, badgeId === null ? undefined : BADGES[badgeId].label];
+  return (
+    <Touchable
+      accessibilityRole={accessibilityRole}
+      accessibilityLabel={labelParts.filter((part) => part !== undefined).join(', ')}
+      aria-checked={isSelected}
+      accessibilityActions={onLongPress === undefined ? undefined : LONG_PRESS_ACTIONS}
+      onAccessibilityAction={onLongPress}
+      isDisabled={onPress === undefined}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.tile}
+    >
+      <TileBody {...bodyProps} />
     </Touchable>
   );
 }
@@ -125,6 +148,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     boxShadow: SHADOWS.control,
   },
+  iconBadge: { paddingHorizontal: 5, paddingVertical: 5 },
   badgeLabel: { flexShrink: 1 },
   selectionMark: {
     position: 'absolute',
@@ -138,13 +162,15 @@ const styles = StyleSheet.create({
     width: CHECKMARK_SIZE,
     height: CHECKMARK_SIZE,
     borderRadius: RADII.full,
-    backgroundColor: COLORS.sheetScrim,
+    borderColor: COLORS.iconIdle,
+    backgroundColor: COLORS.surface,
   },
-  selectionBorder: {
+  border: {
     position: 'absolute',
     inset: 0,
-    borderWidth: 2,
-    borderColor: COLORS.primary,
+    borderWidth: 1,
+    borderColor: COLORS.border,
     borderRadius: RADII.lg,
   },
+  selectedBorder: { borderWidth: 2, borderColor: COLORS.primary },
 });

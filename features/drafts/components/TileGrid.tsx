@@ -14,7 +14,7 @@ interface TileGridProps<Item> {
   paddingBottom?: number;
 }
 
-export function TileGrid<Item extends { id: string }>({
+export function TileGrid<Item>({
   items,
   renderTile,
   header,
@@ -27,7 +27,8 @@ export function TileGrid<Item extends { id: string }>({
       key={columnCount}
       numColumns={columnCount}
       data={items}
-      keyExtractor={(item) => item.id}
+      // A row's key joins the keys of its items, so with ids a reorder would remount every row.
+      keyExtractor={(_item, index) => String(index)}
       renderItem={({ item }) => (
         <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderTile(item)}</View>
       )}

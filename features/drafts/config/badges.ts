@@ -2,11 +2,13 @@ import type { IconName } from '@/components/Icon';
 import type { ColorName } from '@/constants/colors';
 import type { DraftState } from '@/core/draft';
 
-interface Badge {
+export interface Badge {
   label: string;
   icon: IconName;
   fill: ColorName;
   content: ColorName;
+  /** For the usual state, so that it covers little of the thumbnail. */
+  isIconOnly?: boolean;
 }
 
 const NEUTRAL = { fill: 'surface', content: 'textPrimary' } as const;
@@ -17,7 +19,7 @@ const FAILURE = { fill: 'danger', content: 'textInverse', icon: 'alert-circle' }
 export const BADGES = {
   waiting: { ...NEUTRAL, label: 'Waiting', icon: 'clock' },
   processing: { ...NEUTRAL, label: 'Working', icon: 'zap' },
-  cutout: { ...SUCCESS, label: 'Cut out', icon: 'scissors' },
+  cutout: { ...SUCCESS, label: 'Cut out', icon: 'scissors', isIconOnly: true },
   saved: { ...SUCCESS, label: 'Saved', icon: 'check' },
   lowConfidence: { ...WARNING, label: 'Check', icon: 'eye' },
   segmentationFailed: { ...FAILURE, label: 'No subject' },
