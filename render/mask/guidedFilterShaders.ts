@@ -16,7 +16,8 @@ uniform shader coarse;
 ${COEFFICIENT_ENCODING_SKSL}
 const float RADIUS = 3.0;
 const float SAMPLE_COUNT = 5.0;
-const float COLOR_NOISE_VARIANCE = 0.0005;
+// A lower value turns sensor noise into a grainy edge where the contrast is low.
+const float COLOR_NOISE_VARIANCE = 0.003;
 const float ALPHA_NOISE_VARIANCE = 0.0001;
 
 float4x4 getOuterProduct(float4 value) {
