@@ -1,6 +1,6 @@
 'worklet';
 
-import { invertMatrix, transformPoint } from '../geometry/matrix';
+import { getMatrixScale, invertMatrix, transformPoint } from '../geometry/matrix';
 import { clamp } from '../geometry/scalar';
 import type { Point, Size } from '../geometry/types';
 import { getSourceToScreenMatrix, type CanvasView } from '../geometry/viewport';
@@ -11,6 +11,8 @@ export const LOUPE_RADIUS = 56;
 export const LOUPE_MAGNIFICATION = 2;
 const LOUPE_DISTANCE = 104;
 const LOUPE_EDGE_MARGIN = 6;
+/** Closer points are dropped, so that a resting pointer does not lengthen the stroke. */
+const MIN_POINT_SPACING = 1;
 
 /** Stored points have this many steps per source pixel, which keeps the history log small. */
 const POINT_PRECISION = 10;
@@ -24,7 +26,9 @@ export function appendStrokePoint(stroke: Stroke, screenPoint: Point, view: Canv
   const x = Math.round(sourcePoint.x * POINT_PRECISION) / POINT_PRECISION;
   const y = Math.round(sourcePoint.y * POINT_PRECISION) / POINT_PRECISION;
   const lastPoint = stroke.points.at(-1);
-  if (lastPoint !== undefined && lastPoint[0] === x && lastPoint[1] === y) return stroke;
+  const distance =
+    lastPoint === undefined ? Infinity : Math.hypot(x - lastPoint[0], y - lastPoint[1]);
+  if (distance * getMatrixScale(getSourceToScreenMatrix(view)) < MIN_POINT_SPACING) return stroke;
   return { ...stroke, points: [...stroke.points, [x, y]] };
 }
 

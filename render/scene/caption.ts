@@ -24,7 +24,7 @@ const OUTLINE_STROKE_WIDTH = 18;
 const TEXT_ALIGNMENTS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 
 /** Matches text whose first letter is in a right-to-left script, such as Hebrew or Arabic. */
-const RIGHT_TO_LEFT_PATTERN = '^\\P{L}*[\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC]';
+const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
 /** Returns a paragraph as wide as its longest line. Lines wrap between words only. */
 function layOutCaption(
@@ -34,7 +34,7 @@ function layOutCaption(
   paint: SkPaint,
 ): SkParagraph {
   const text = layer.text ?? '';
-  const isRightToLeft = new RegExp(RIGHT_TO_LEFT_PATTERN, 'u').test(text);
+  const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(text);
   const paragraphStyle = {
     textAlign: TEXT_ALIGNMENTS[layer.align ?? 'center'],
     textDirection: isRightToLeft ? TextDirection.RTL : TextDirection.LTR,

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { Gesture, type GestureTouchEvent, type ManualGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { runOnUIAsync, scheduleOnRN } from 'react-native-worklets';
 
+import type { EditDoc } from '@/core/editDoc';
 import { reducePointerEvent } from '@/core/interaction/reducer';
 import type { InteractionEffect, PointerEvent } from '@/core/interaction/types';
 
@@ -18,58 +20,68 @@ interface CanvasGesture {
  * Feeds raw touches to the gesture reducer on the UI thread. The built-in recognizers are not used
  * because their activation thresholds drop the start of a stroke or pinch.
  */
+function createCanvasGesture(
+  { context, viewport, gesture, releasedStrokes }: CanvasState,
+  liveDoc: SharedValue<EditDoc>,
+  runEffect: (effect: InteractionEffect) => void,
+): CanvasGesture {
+  function dispatchTouches(
+    type: PointerEvent['type'],
+    touches: GestureTouchEvent['changedTouches'],
+  ): void {
+    'worklet';
+    const changedPointers = touches.map(({ id, x, y }) => ({ id, x, y }));
+    const result = reducePointerEvent(
+      { doc: liveDoc.get(), viewport: viewport.get(), gesture: gesture.get() },
+      { type, changedPointers, timeMs: Date.now() },
+      context.get(),
+    );
+    liveDoc.set(result.doc);
+    viewport.set(result.viewport);
+    gesture.set(result.gesture);
+    for (const effect of result.effects) {
+      if (effect.type === 'applyStroke')
+        releasedStrokes.set([...releasedStrokes.get(), effect.stroke]);
+      scheduleOnRN(runEffect, effect);
+    }
+  }
+
+  const recognizer = Gesture.Manual()
+    .withTestId('canvas-gesture')
+    .onTouchesDown((event, stateManager) => {
+      'worklet';
+      dispatchTouches('down', event.changedTouches);
+      stateManager.activate();
+    })
+    .onTouchesMove((event) => {
+      'worklet';
+      dispatchTouches('move', event.changedTouches);
+    })
+    .onTouchesUp((event, stateManager) => {
+      'worklet';
+      dispatchTouches('up', event.changedTouches);
+      if (event.numberOfTouches === 0) stateManager.end();
+    })
+    .onTouchesCancelled((event, stateManager) => {
+      'worklet';
+      dispatchTouches('cancel', event.changedTouches);
+      stateManager.fail();
+    })
+    .onFinalize(() => {
+      'worklet';
+      dispatchTouches('cancel', []);
+    });
+
+  return { recognizer, finishGesture: () => runOnUIAsync(dispatchTouches, 'cancel', []) };
+}
+
 export function useCanvasGesture(
   canvasState: CanvasState,
   runEffect: (effect: InteractionEffect) => void,
 ): CanvasGesture {
   const { liveDoc } = useEditor();
-
-  return useMemo(() => {
-    const { context, viewport, gesture, releasedStrokes } = canvasState;
-
-    function dispatchTouches(
-      type: PointerEvent['type'],
-      touches: GestureTouchEvent['changedTouches'],
-    ): void {
-      'worklet';
-      const changedPointers = touches.map(({ id, x, y }) => ({ id, x, y }));
-      const result = reducePointerEvent(
-        { doc: liveDoc.get(), viewport: viewport.get(), gesture: gesture.get() },
-        { type, changedPointers, timeMs: Date.now() },
-        context.get(),
-      );
-      liveDoc.set(result.doc);
-      viewport.set(result.viewport);
-      gesture.set(result.gesture);
-      for (const effect of result.effects) {
-        if (effect.type === 'applyStroke')
-          releasedStrokes.set([...releasedStrokes.get(), effect.stroke]);
-        scheduleOnRN(runEffect, effect);
-      }
-    }
-
-    const recognizer = Gesture.Manual()
-      .withTestId('canvas-gesture')
-      .onTouchesDown((event, stateManager) => {
-        'worklet';
-        dispatchTouches('down', event.changedTouches);
-        stateManager.activate();
-      })
-      .onTouchesMove((event) => {
-        'worklet';
-        dispatchTouches('move', event.changedTouches);
-      })
-      .onTouchesUp((event, stateManager) => {
-        'worklet';
-        dispatchTouches('up', event.changedTouches);
-        if (event.numberOfTouches === 0) stateManager.end();
-      })
-      .onTouchesCancelled((event, stateManager) => {
-        'worklet';
-        dispatchTouches('cancel', event.changedTouches);
-        stateManager.fail();
-      });
-
-    return { recognizer, finishGesture: () => runOnUIAsync(dispatchTouches, 'cancel', []) };
-  }, [canvasState, liveDoc, runEffect]);
+  return useMemo(
+    () => createCanvasGesture(canvasState, liveDoc, runEffect),
+    [canvasState, liveDoc, runEffect],
+  );
 }

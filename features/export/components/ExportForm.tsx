@@ -11,6 +11,7 @@ import { useSettings } from '@/context/StoresProvider';
 import { createExportPlan } from '@/core/export/plan';
 import type { CustomExportTarget, ExportPreset, ExportTarget } from '@/core/export/types';
 import { MeasuredView } from '@/features/editor/components/MeasuredView';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { measureComposition } from '@/render/scene/composition';
 import type { EditorSession } from '@/services/editor/types';
 
@@ -22,6 +23,7 @@ import { formatPixelSize } from './SizeCard';
 
 export function ExportForm({ session }: { session: EditorSession }): ReactElement {
   const { skia } = useServices();
+  const isTablet = useIsTablet();
   const defaultFormat = useSettings((state) => state.defaultFormat);
   const { doc, sourceSize, preview } = useSyncExternalStore(session.subscribe, session.getSnapshot);
   const [customTarget, setCustomTarget] = useState<CustomExportTarget>({
@@ -49,7 +51,10 @@ export function ExportForm({ session }: { session: EditorSession }): ReactElemen
 
   return (
     <>
-      <MeasuredView testID="preview-container" style={styles.preview}>
+      <MeasuredView
+        testID="preview-container"
+        style={[styles.preview, isTablet && styles.tabletPreview]}
+      >
         {(size) => <ExportPreview session={session} doc={plan.doc} maxSize={size} />}
       </MeasuredView>
       <View accessible accessibilityLiveRegion="polite" style={styles.summary}>
@@ -111,6 +116,7 @@ const styles = StyleSheet.create({
     margin: SPACING.md,
     marginBottom: SPACING.sm,
   },
+  tabletPreview: { height: '42%' },
   summary: { minHeight: 36, paddingHorizontal: SPACING.md },
   optionsContent: {
     width: '100%',

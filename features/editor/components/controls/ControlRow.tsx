@@ -13,6 +13,6 @@ export function ControlRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: ROW_GAP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: ROW_GAP },
   cell: { flex: 1 },
 });
