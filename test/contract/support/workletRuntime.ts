@@ -2,6 +2,7 @@
 // closure that the Babel plugin attached to it, in a context that cannot see any module.
 
 import { setImmediate } from 'node:timers/promises';
+import { types } from 'node:util';
 import vm from 'node:vm';
 
 interface Worklet {
@@ -29,6 +30,9 @@ function copyValue(value: unknown, context: vm.Context): unknown {
   if (isSkiaHostObject) return value;
   if (ArrayBuffer.isView(value)) return (value as Uint8Array).slice();
   if (Array.isArray(value)) return Array.from(value, (item) => copyValue(item, context));
+  if (types.isRegExp(value)) return new RegExp(value.source, value.flags);
+  if (types.isMap(value)) return new Map(copyValue([...value], context) as [unknown, unknown][]);
+  if (types.isSet(value)) return new Set(copyValue([...value], context) as unknown[]);
   if (value.constructor.name !== 'Object') {
     throw new Error(`Cannot copy value of type ${value.constructor.name}`);
   }

@@ -8,13 +8,13 @@ function lintImport(filePath: string, specifier: string) {
 }
 
 it.each([
-  ['core/example.ts', '@/render/skia'],
-  ['core/example.ts', '@shopify/react-native-skia'],
-  ['core/example.ts', 'react'],
-  ['core/example.ts', 'expo-file-system'],
-  ['core/example.ts', 'node:fs'],
-  ['render/example.ts', '../services/interfaces'],
-  ['render/example.ts', '@shopify/react-native-skia'],
+  ['core/stroke.ts', '@/render/skia'],
+  ['core/stroke.ts', '@shopify/react-native-skia'],
+  ['core/stroke.ts', 'react'],
+  ['core/stroke.ts', 'expo-file-system'],
+  ['core/stroke.ts', 'node:fs'],
+  ['render/image.ts', '../services/interfaces'],
+  ['render/image.ts', '@shopify/react-native-skia'],
   ['services/example.ts', '@/stores/editorStore'],
   ['services/example.ts', './device/fileStorage'],
   ['services/example.ts', 'react-native'],
@@ -31,7 +31,7 @@ it.each([
 });
 
 it.each([
-  ['render/example.ts', '@/core/geometry/rect'],
+  ['render/image.ts', '@/core/geometry/rect'],
   ['services/device/example.ts', 'expo-file-system'],
   ['features/example.ts', '@/stores/editorStore'],
   ['index.ts', './services/device/deviceServices'],
