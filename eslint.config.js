@@ -64,7 +64,7 @@ module.exports = defineConfig([
   {
     // A worklet copies its imports when it is defined, so an import cycle leaves one undefined.
     files: ['{core,render}/**/*.ts'],
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
   },
   {
     files: ['render/**/*.ts'],
