@@ -59,6 +59,6 @@ export function BatchBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   closeButton: { marginTop: -SPACING.sm, marginRight: -SPACING.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });

@@ -24,7 +24,7 @@ export function HomeHeader({ draftCount, onStartBatch }: HomeHeaderProps): React
           Drafts
         </AppText>
         <AppText variant="subtitle" color="textSecondary" isCompact>
-          {draftCount === 0 ? 'Kept on this device' : formatCount(draftCount, 'draft')}
+          {draftCount === 0 ? 'On this device' : formatCount(draftCount, 'draft')}
         </AppText>
       </View>
       <Button

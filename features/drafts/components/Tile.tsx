@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     boxShadow: SHADOWS.control,
   },
-  iconBadge: { paddingHorizontal: 5, paddingVertical: 5 },
+  iconBadge: { width: 22, height: 22, justifyContent: 'center', paddingHorizontal: 0 },
   badgeLabel: { flexShrink: 1 },
   selectionMark: {
     position: 'absolute',
