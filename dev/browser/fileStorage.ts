@@ -4,6 +4,9 @@ import { createBlob, readBlobBytes } from './blob';
 import type { PreviewControls } from './controls';
 import * as opfs from './opfs';
 
+/** A hidden image loads its URI only once it is shown, possibly after the file was deleted. */
+const MAX_STALE_URI_COUNT = 100;
+
 /** OPFS rejects a read, move or delete that overlaps a write, so operations run in call order. */
 async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
   return navigator.locks.request('cutleaf-files', operation);
@@ -18,19 +21,21 @@ function readFile<Result>(
 
 export function createBrowserFileStorage(controls: PreviewControls): FileStorage {
   const imageUris = new Map<StoragePath, string>();
+  const staleUris: string[] = [];
 
-  function revokeImageUris(changedPath: StoragePath): void {
+  function invalidateImageUris(changedPath: StoragePath): void {
     for (const [path, uri] of imageUris) {
       if (path !== changedPath && !path.startsWith(`${changedPath}/`)) continue;
-      URL.revokeObjectURL(uri);
+      staleUris.unshift(uri);
       imageUris.delete(path);
     }
+    for (const uri of staleUris.splice(MAX_STALE_URI_COUNT)) URL.revokeObjectURL(uri);
   }
 
   async function runWrite(path: StoragePath, write: () => Promise<void>): Promise<void> {
     if (controls.failWrites) throw new Error(`Simulated write failure (path ${path})`);
     await runExclusively(write);
-    revokeImageUris(path);
+    invalidateImageUris(path);
   }
 
   return {
@@ -52,7 +57,7 @@ export function createBrowserFileStorage(controls: PreviewControls): FileStorage
       runWrite(destinationPath, () => opfs.moveFile(sourcePath, destinationPath)),
     async deletePath(path) {
       await opfs.allowMissing(runExclusively(() => opfs.deletePath(path)));
-      revokeImageUris(path);
+      invalidateImageUris(path);
     },
     getFileSize: (path) => opfs.allowMissing(readFile(path, (file) => file.size)),
     listDirectory: async (path) =>
