@@ -14,6 +14,7 @@ import { createBrowserCodec } from './codec';
 import type { Preview } from './controls';
 import { createBrowserFileStorage } from './fileStorage';
 import { createBrowserModelRuntime } from './modelRuntime';
+import { installOffscreenSurfaces } from './offscreenSurfaces';
 import { PAGE_VISIBILITY_APP_STATE } from './phone';
 import { createBrowserGallery, createBrowserPicker, downloadFile } from './photoLibrary';
 
@@ -27,6 +28,7 @@ function yieldToEventLoop(): Promise<void> {
 export function createBrowserServices(canvasKit: CanvasKit, preview: Preview): Services {
   const fallbackFontBytes: Record<string, Uint8Array> = {};
   const skia = createSkiaApi(canvasKit, (modulePath) => fallbackFontBytes[modulePath]);
+  installOffscreenSurfaces(skia, canvasKit);
   const files = createBrowserFileStorage(preview.controls);
 
   async function loadCaptionFonts(): Promise<SkTypefaceFontProvider> {

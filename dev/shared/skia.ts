@@ -39,8 +39,6 @@ export function createSkiaApi(canvasKit: CanvasKit, readFallbackFont: ReadFallba
   matchNativeBehavior(canvasKit);
   // The package declares the same types once per build, and TypeScript treats their enums as distinct.
   const skia = JsiSkApi(canvasKit) as unknown as SkiaApi;
-  // The web version leaks one WebGL context per call, and Chromium drops the oldest after 16.
-  skia.Surface.MakeOffscreen = (width, height) => skia.Surface.Make(width, height);
   installRasterImageSharing(skia);
   installFallbackFonts(skia, readFallbackFont);
   return skia;
