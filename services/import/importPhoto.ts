@@ -13,6 +13,8 @@ import type { FileStorage, Services, StoragePath } from '../interfaces';
 import { PhotoImportError } from './errors';
 
 const SOURCE_JPEG_QUALITY = 0.95;
+/** The size of the largest source as uncompressed RGBA. */
+const MAX_SOURCE_BYTES = MAX_SOURCE_LONG_EDGE ** 2 * 4;
 
 export interface ImportedPhoto {
   path: StoragePath;
@@ -62,8 +64,8 @@ async function validatePhoto(files: FileStorage, inputPath: StoragePath): Promis
 }
 
 /**
- * Stores a normalized copy of `inputPath`, which stays in place. On failure it rejects with a
- * `PhotoImportError` and leaves no output file.
+ * Stores a normalized copy of `inputPath`, which stays in place. A failure leaves no output file,
+ * and is a `PhotoImportError` unless the disk is full.
  */
 export async function importPhoto(
   { files, codec }: Pick<Services, 'files' | 'codec'>,
@@ -85,6 +87,8 @@ export async function importPhoto(
     return { path: outputPath, size, wasDownscaled };
   } catch (error) {
     await files.deletePath(outputPath);
+    // Codecs report a failed write like a failed decode, so free space tells the two apart.
+    if ((await files.getFreeSpaceBytes()) < MAX_SOURCE_BYTES) throw error;
     throw convertToImportError(error, inputPath);
   }
 }

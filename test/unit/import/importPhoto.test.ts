@@ -158,6 +158,14 @@ describe('importPhoto on a file that it cannot use', () => {
     expect(readByteRange).not.toHaveBeenCalled();
   });
 
+  it('does not report a full disk as an unreadable photo', async () => {
+    const { files, codec, runImport } = await prepareImport(await createPhotoFile('png'));
+    files.freeSpaceBytes = 0;
+    vi.spyOn(codec, 'normalizePhoto').mockRejectedValue(new Error('No space left on device'));
+
+    await expect(runImport()).rejects.not.toBeInstanceOf(PhotoImportError);
+  });
+
   it('deletes a partial output when the codec fails', async () => {
     const { files, codec, runImport } = await prepareImport(await createPhotoFile('png'));
     vi.spyOn(codec, 'normalizePhoto').mockImplementation(async ({ outputPath }) => {
