@@ -16,8 +16,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** With `pendingPhotos`, the screen imports those instead of opening the system picker. */
   Picker: { mode: 'single' | 'batch'; pendingPhotos?: PickedPhoto[] };
-  /** With `autoRemove`, the Editor starts segmentation once the draft is open. */
-  Editor: { draftId: string; autoRemove?: boolean };
+  /** Once the draft is open, the Editor runs `autoRemove` or imports `pendingBackgroundPhoto`. */
+  Editor: { draftId: string; autoRemove?: boolean; pendingBackgroundPhoto?: PickedPhoto };
   Export: { draftId: string };
   Batch: undefined;
   /** `discardsBatchOnExit` is set for a batch that exists only to export selected drafts. */

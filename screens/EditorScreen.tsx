@@ -6,13 +6,14 @@ import { EditorProvider } from '@/features/editor/components/EditorProvider';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function EditorScreen({ route, navigation }: RootScreenProps<'Editor'>): ReactElement {
-  const { draftId, autoRemove = false } = route.params;
+  const { draftId, autoRemove = false, pendingBackgroundPhoto } = route.params;
   return (
     <DraftSessionGate key={draftId} draftId={draftId}>
       {({ session, discardUnsavedEditsOnClose }) => (
         <EditorProvider session={session}>
           <EditorLayout
             autoRemove={autoRemove}
+            pendingBackgroundPhoto={pendingBackgroundPhoto}
             discardUnsavedEditsOnClose={discardUnsavedEditsOnClose}
             onExport={() => navigation.navigate('Export', { draftId })}
           />

@@ -1,30 +1,35 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MeasuredView } from '@/components/MeasuredView';
 import { Screen } from '@/components/Screen';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
 import { useOverlays } from '@/context/OverlayProvider';
 import { useServices } from '@/context/ServicesProvider';
+import type { PickedPhoto } from '@/services/interfaces';
 
+import { useBackgroundImagePicker } from '../hooks/useBackgroundImagePicker';
 import { useEditorExit } from '../hooks/useEditorExit';
 import { BottomPanel } from './BottomPanel';
 import { EditorCanvas, type EditorCanvasHandle } from './canvas/EditorCanvas';
 import { useEditor, useEditorState } from './EditorProvider';
-import { MeasuredView } from './MeasuredView';
 import { SegmentationOverlay } from './segmentation/SegmentationOverlay';
 import { TopBar } from './TopBar';
 
 interface EditorLayoutProps {
   /** Starts segmentation on mount. */
   autoRemove: boolean;
+  /** Imported on mount. */
+  pendingBackgroundPhoto: PickedPhoto | undefined;
   discardUnsavedEditsOnClose(): void;
   onExport(): void;
 }
 
 export function EditorLayout({
   autoRemove,
+  pendingBackgroundPhoto,
   discardUnsavedEditsOnClose,
   onExport,
 }: EditorLayoutProps): ReactElement {
@@ -41,9 +46,12 @@ export function EditorLayout({
   }
   const exitEditor = useEditorExit({ finishGesture, discardUnsavedEditsOnClose });
 
-  useEffect(() => {
+  const { importBackgroundImage } = useBackgroundImagePicker();
+  const runInitialAction = useEffectEvent(() => {
     if (autoRemove) void store.getState().removeBackground();
-  }, [autoRemove, store]);
+    if (pendingBackgroundPhoto) void importBackgroundImage(async () => [pendingBackgroundPhoto]);
+  });
+  useEffect(() => runInitialAction(), []);
 
   useEffect(() => () => void segmenter.releaseModel(), [segmenter]);
 

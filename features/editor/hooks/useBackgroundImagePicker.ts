@@ -6,33 +6,50 @@ import {
   PHOTO_ACCESS_DENIED_MESSAGE,
   PHOTO_UNAVAILABLE_MESSAGE,
 } from '@/features/drafts/importErrorMessage';
+import { pickBackgroundPhoto } from '@/services/backgroundPick';
+import type { PickedPhoto } from '@/services/interfaces';
 import { ensurePermission } from '@/services/permissions';
 
 import { useEditor } from '../components/EditorProvider';
 
-/** Returns a function that lets the user pick a photo and makes it the background. */
-export function useBackgroundImagePicker(): () => Promise<void> {
+interface BackgroundImagePicker {
+  /** Lets the user pick a photo, and makes it the background. */
+  pickBackgroundImage(): Promise<void>;
+  /** Makes the photo that `getPhotos` resolves to the background, with progress and errors shown. */
+  importBackgroundImage(getPhotos: () => Promise<PickedPhoto[]>): Promise<void>;
+}
+
+export function useBackgroundImagePicker(): BackgroundImagePicker {
   const { session } = useEditor();
-  const { picker } = useServices();
+  const services = useServices();
   const overlays = useOverlays();
 
   /** Resolves to the reason of a failure, or to null. */
-  async function importBackgroundImage(): Promise<UserMessage | null> {
-    const photos = await picker.pickPhotos(1).catch(() => null);
+  async function setBackgroundImage(
+    selection: Promise<PickedPhoto[]>,
+  ): Promise<UserMessage | null> {
+    const photos = await selection.catch(() => null);
     if (photos === null) return PHOTO_UNAVAILABLE_MESSAGE;
     if (photos.length === 0) return null;
     return session.setBackgroundImage(photos[0]).then(() => null, getImportErrorMessage);
   }
 
-  return async () => {
-    if (!(await ensurePermission(picker))) {
-      await overlays.showPermissionDialog(PHOTO_ACCESS_DENIED_MESSAGE);
-      return;
-    }
-    const errorMessage = await overlays.runWithLoading(
-      'Getting your photo…',
-      importBackgroundImage,
+  async function importBackgroundImage(getPhotos: () => Promise<PickedPhoto[]>): Promise<void> {
+    const errorMessage = await overlays.runWithLoading('Getting your photo…', () =>
+      setBackgroundImage(getPhotos()),
     );
     if (errorMessage !== null) await overlays.showMessage(errorMessage);
-  };
+  }
+
+  async function pickBackgroundImage(): Promise<void> {
+    if (await ensurePermission(services.picker)) {
+      await importBackgroundImage(() =>
+        pickBackgroundPhoto(services, session.getSnapshot().draftId),
+      );
+    } else {
+      await overlays.showPermissionDialog(PHOTO_ACCESS_DENIED_MESSAGE);
+    }
+  }
+
+  return { pickBackgroundImage, importBackgroundImage };
 }

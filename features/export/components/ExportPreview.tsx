@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { Checkerboard } from '@/components/Checkerboard';
+import { PictureCanvas } from '@/components/PictureCanvas';
 import { SHADOWS } from '@/constants/shadows';
 import { useServices } from '@/context/ServicesProvider';
 import type { EditDoc } from '@/core/editDoc';
@@ -10,7 +11,6 @@ import { createRectFromSize, getContainedRect, getLongEdge } from '@/core/geomet
 import { getOutputSize } from '@/core/geometry/scene';
 import type { Size } from '@/core/geometry/types';
 import { DEFAULT_VIEWPORT, getDetailRegion } from '@/core/geometry/viewport';
-import { PictureCanvas } from '@/features/editor/components/canvas/PictureCanvas';
 import { usePreviewImages } from '@/features/editor/hooks/usePreviewImages';
 import { recordPicture } from '@/render/canvas/picture';
 import { getImageSize } from '@/render/image';

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FILTERS } from '@/features/editor/config/filters';
 import { FONTS } from '@/features/editor/config/fonts';
@@ -6,7 +6,7 @@ import { STICKER_GROUPS } from '@/features/editor/config/stickers';
 import { TOOLS } from '@/features/editor/config/tools';
 
 import { expectAccessibleControls } from '../support/accessibility';
-import { createPhoto, pressControl } from '../support/renderApp';
+import { createPhoto, pressControl, restartApp } from '../support/renderApp';
 import {
   addCaption,
   dragSlider,
@@ -74,6 +74,20 @@ describe('Background', () => {
     services.picker.queueSelection([await createPhoto('Wall.jpg')]);
 
     await selectOption('Image');
+
+    expect((await readSavedDoc(services, 1)).background.kind).toBe('image');
+  });
+
+  it('sets an image whose pick outlived the activity', async () => {
+    const services = await openEditor('Background');
+    const pickPhotos = jest
+      .spyOn(services.picker, 'pickPhotos')
+      .mockReturnValue(new Promise(() => undefined));
+    await selectOption('Image');
+    await waitFor(() => expect(pickPhotos).toHaveBeenCalled());
+    services.picker.pendingPhotos.push(await createPhoto('Wall.jpg'));
+
+    await restartApp(services);
 
     expect((await readSavedDoc(services, 1)).background.kind).toBe('image');
   });

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { PictureCanvas } from '@/components/PictureCanvas';
 import { COLORS } from '@/constants/colors';
 import { useServices } from '@/context/ServicesProvider';
 import { drawEditorCanvas } from '@/render/canvas/drawEditorCanvas';
@@ -9,7 +10,6 @@ import { recordPicture } from '@/render/canvas/picture';
 
 import type { CanvasState } from '../../hooks/useCanvasState';
 import { useEditor, useEditorState } from '../EditorProvider';
-import { PictureCanvas } from './PictureCanvas';
 
 const REMOVED_AREA_OPACITY = 0.35;
 const SURROUND_COLOR = COLORS.surfaceMuted;

@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { PictureCanvas } from '@/components/PictureCanvas';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
@@ -13,7 +14,6 @@ import { drawFilterThumbnails, type FilterThumbnail } from '@/render/canvas/draw
 import { recordPicture } from '@/render/canvas/picture';
 
 import { FILTERS } from '../../config/filters';
-import { PictureCanvas } from '../canvas/PictureCanvas';
 import { DocSlider } from '../controls/DocSlider';
 import { PanelSection } from '../controls/PanelSection';
 import { ScrollRow } from '../controls/ScrollRow';

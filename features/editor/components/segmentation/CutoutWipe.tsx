@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Checkerboard } from '@/components/Checkerboard';
+import { PictureCanvas } from '@/components/PictureCanvas';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
@@ -14,7 +15,6 @@ import { useServices } from '@/context/ServicesProvider';
 import { drawCutoutWipe } from '@/render/canvas/drawCutoutWipe';
 import { recordPicture } from '@/render/canvas/picture';
 
-import { PictureCanvas } from '../canvas/PictureCanvas';
 import { useEditor } from '../EditorProvider';
 
 const LINE_WIDTH = 3;

@@ -52,7 +52,7 @@ export function BackgroundPanel(): ReactElement {
   const { session, store } = useEditor();
   const background = useEditorState((state) => state.doc.background);
   const hasMask = useEditorState((state) => state.hasMask);
-  const pickBackgroundImage = useBackgroundImagePicker();
+  const { pickBackgroundImage } = useBackgroundImagePicker();
   const Tab = TABS[background.kind];
 
   function selectKind(kind: Background['kind']): void {

@@ -5,7 +5,7 @@ import { ActionTile } from '../../controls/ActionTile';
 import { PanelHint } from '../../controls/PanelHint';
 
 export function ImageTab(): ReactElement {
-  const pickBackgroundImage = useBackgroundImagePicker();
+  const { pickBackgroundImage } = useBackgroundImagePicker();
   return (
     <>
       <ActionTile label="Choose another image" icon="image" onPress={pickBackgroundImage} />
