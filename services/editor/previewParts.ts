@@ -3,6 +3,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Size } from '@/core/geometry/types';
 import type { DetailRegion } from '@/core/geometry/viewport';
 import { parseStroke, type MaskEdit } from '@/core/history/entry';
+import { findStrokeTiles } from '@/core/mask/strokeGeometry';
+import { replaceTiles, selectTiles } from '@/core/mask/tiles';
 import type { Mask, SubjectBounds } from '@/core/mask/types';
 import type { Stroke } from '@/core/stroke';
 import type { SubjectImages } from '@/render/cutout/types';
@@ -50,11 +52,40 @@ export function getPartResources(parts: PreviewParts): SharedResource<unknown>[]
     .map((part) => part.resource);
 }
 
+function subtractEdits(edits: readonly MaskEdit[], otherEdits: readonly MaskEdit[]): MaskEdit[] {
+  return edits.filter((edit, index) => edit !== otherEdits[index]);
+}
+
 function getPendingStrokes(parts: PreviewParts, maskEdits: readonly MaskEdit[]): Stroke[] {
-  return maskEdits
-    .filter((edit, index) => edit !== parts.maskEdits[index])
+  return subtractEdits(maskEdits, parts.maskEdits)
     .filter((edit) => edit.kind === 'stroke')
     .map(parseStroke);
+}
+
+/**
+ * Returns `parts` with an equal mask that shares its unchanged tiles with `mask`, the result of
+ * `maskEdits`. Redrawing compares tiles by identity, and a mask replayed from a file shares none.
+ */
+export function shareUnchangedTiles(
+  parts: PreviewParts,
+  maskEdits: readonly MaskEdit[],
+  mask: Mask | null,
+): PreviewParts {
+  const { subject, detail } = parts;
+  if (mask === null || subject.mask === null || mask === subject.mask) return parts;
+  const differingEdits = [
+    ...subtractEdits(parts.maskEdits, maskEdits),
+    ...subtractEdits(maskEdits, parts.maskEdits),
+  ];
+  if (!differingEdits.every((edit) => edit.kind === 'stroke')) return parts;
+
+  const tileIndices = differingEdits.flatMap((edit) => findStrokeTiles(mask, parseStroke(edit)));
+  const equalMask = replaceTiles(mask, selectTiles(subject.mask, tileIndices).tiles);
+  return {
+    ...parts,
+    subject: { ...subject, mask: equalMask },
+    detail: detail && { ...detail, mask: equalMask },
+  };
 }
 
 /** Each stroke of `maskEdits` is either painted in `parts` or pending: never both, never neither. */

@@ -16,6 +16,7 @@ import {
   createPreview,
   getPartResources,
   NO_EFFECT_IMAGES,
+  shareUnchangedTiles,
   type PreviewParts,
 } from './previewParts';
 import type { EditorSession, EditorSnapshot } from './types';
@@ -107,10 +108,11 @@ export async function createPreviewRenderer(
 
     const isSameMask = mask === parts.subject.mask;
     const subjectBounds = isSameMask ? parts.subjectBounds : await measureBounds(mask);
-    const subject = await renderSubject(parts.subject, mask, getFullRegion());
+    const previousParts = shareUnchangedTiles(parts, maskEdits, mask);
+    const subject = await renderSubject(previousParts.subject, mask, getFullRegion());
     let detail: PreviewParts['detail'] = null;
     try {
-      if (detailRegion !== null) detail = await renderSubject(parts.detail, mask, detailRegion);
+      detail = detailRegion && (await renderSubject(previousParts.detail, mask, detailRegion));
     } finally {
       // One update replaces both images and the overlay, so a stroke never flickers.
       replaceParts({ maskEdits, subject, subjectBounds, detail });

@@ -6,7 +6,7 @@ import { getBoundingRect } from '@/core/geometry/rect';
 import type { Point } from '@/core/geometry/types';
 import { THUMBNAIL_LONG_EDGE } from '@/render/export/thumbnail';
 import type { EditorSession } from '@/services/editor/types';
-import { getPixel, readSkiaImage } from '@/test/support/images';
+import { getAlphaChannel, getPixel, readSkiaImage } from '@/test/support/images';
 
 import { isDisposed } from '../drafts/observedWorker';
 import {
@@ -84,6 +84,22 @@ describe('the preview', () => {
     await session.waitUntilIdle();
 
     expect(getAlpha(getImages(session).subject.cutout, CENTER)).toBe(255);
+  });
+
+  it('matches the earlier preview after an undo that replays from a file', async () => {
+    const { app, draftId, session } = await startEditor();
+    createStrokes(49).forEach(session.applyStroke);
+    await session.waitUntilIdle();
+    const expectedAlpha = getAlphaChannel(readSkiaImage(getImages(session).subject.cutout));
+    session.applyStroke({ ...ERASE_STROKE, points: [[20, 20]] });
+    await session.close();
+    const reopenedSession = await app.library.openDraft(draftId);
+
+    reopenedSession.undo();
+    await reopenedSession.waitUntilIdle();
+
+    const { cutout } = getImages(reopenedSession).subject;
+    expect(getAlphaChannel(readSkiaImage(cutout))).toEqual(expectedAlpha);
   });
 
   it('shows the cutout when removeBackground resolves', async () => {
