@@ -25,22 +25,33 @@ const CHANNEL_COUNT = 4;
 /** Folding this many strips leaves as many values as a 1024 px copy of the largest source has. */
 const STRIPS_PER_TILE = 16;
 const STRIP_HEIGHT = TILE_SIZE / STRIPS_PER_TILE;
+/** Marks a tile whose corners already show that it is neither all 0 nor all 255. */
+const MIXED_CORNERS = 128;
+
+function getCornerValue(bitmap: Bitmap, { x, y, width, height }: Rect): number {
+  const topLeft = y * bitmap.width + x;
+  const bottomLeft = topLeft + (height - 1) * bitmap.width;
+  const value = bitmap.values[topLeft] === 0 ? 0 : 255;
+  const offsets = [topLeft, topLeft + width - 1, bottomLeft, bottomLeft + width - 1];
+  return offsets.every((offset) => bitmap.values[offset] === value) ? value : MIXED_CORNERS;
+}
 
 /**
- * Blends the horizontal strips of each tile into one: their sum if the tile's first pixel is 0, and
- * their product otherwise. Both blend modes treat all channels alike, so four values pass as one
- * RGBA pixel.
+ * Blends the horizontal strips of each tile into one: their sum if the tile's corners are 0, and
+ * their product if they are 255. Both blend modes treat all channels alike, so four values pass as
+ * one RGBA pixel.
  */
-function foldTiles(skia: SkiaApi, bitmap: Bitmap, firstPixels: Mask): Bitmap {
+function foldTiles(skia: SkiaApi, bitmap: Bitmap, cornerValues: Mask): Bitmap {
   const packedSize = { width: bitmap.width / CHANNEL_COUNT, height: bitmap.height };
   const foldedSize = { width: packedSize.width, height: bitmap.height / STRIPS_PER_TILE };
-  const runs = getTileRuns(firstPixels, Array.from(firstPixels.tiles.keys()));
+  const runs = getTileRuns(cornerValues, Array.from(cornerValues.tiles.keys()));
   return runInDisposalScope((disposeLater) => {
     const packedImage = disposeLater(createImageFromBytes(skia, bitmap.values, packedSize, 'rgba'));
     const paint = disposeLater(skia.Paint());
     paint.setAntiAlias(false);
     const values = renderPixelBytes(skia, foldedSize, 'rgba', (canvas) => {
       for (const { rect, tile } of runs) {
+        if (tile === MIXED_CORNERS) continue;
         const blendMode = tile === 0 ? BlendMode.Plus : BlendMode.Modulate;
         const span = {
           x: rect.x / CHANNEL_COUNT,
@@ -66,12 +77,13 @@ export function convertImageToMask(skia: SkiaApi, image: SkImage, channel: 'gray
   const size = getImageSize(image);
   const paddedSize = scaleSize(getTileGridSize(size), TILE_SIZE);
   const bitmap = { ...paddedSize, values: readPixelBytes(image, paddedSize, channel) };
-  const firstPixels = createMask(size, ({ x, y }) => bitmap.values[y * bitmap.width + x]);
-  const foldedTiles = foldTiles(skia, bitmap, firstPixels);
+  const cornerValues = createMask(size, (rect) => getCornerValue(bitmap, rect));
+  const foldedTiles = foldTiles(skia, bitmap, cornerValues);
   return createMask(size, (rect) => {
-    const expectedValue = getMaskValue(firstPixels, rect) === 0 ? 0 : 255;
+    const value = getMaskValue(cornerValues, rect);
     const foldedRect = { ...rect, y: rect.y / STRIPS_PER_TILE, height: STRIP_HEIGHT };
-    if (findUniformValue(foldedTiles, foldedRect) === expectedValue) return expectedValue;
+    if (value !== MIXED_CORNERS && findUniformValue(foldedTiles, foldedRect) === value)
+      return value;
     return createTile(readBitmapRect(bitmap, rect));
   });
 }
