@@ -7,6 +7,7 @@ import type { PixelWorker } from '../interfaces';
 import { decodeMask, encodeMask, paintStrokes } from '../mask/maskOperations';
 import { createMutex, ignoreError } from '../tasks';
 import { createMaskCache, type MaskCache } from './maskCache';
+import { replayUndoneTiles, type ReplayPlan, type ResolvedMask } from './partialReplay';
 
 /** Derives masks from history: the nearest cached or stored mask, plus the later strokes. */
 export interface MaskResolver {
@@ -22,6 +23,7 @@ export function createMaskResolver(
   const { sourceSize } = repository.draftStore.getState();
   const cache = createMaskCache();
   const runExclusive = createMutex();
+  let lastResolved: ResolvedMask = { maskEdits: [], mask: null };
 
   async function readMaskFile(entryId: string, path: string): Promise<Mask> {
     const mask = await decodeMask(pixelWorker, await repository.readFile(path));
@@ -50,17 +52,34 @@ export function createMaskResolver(
     return mask;
   }
 
-  async function resolveMask(maskEdits: readonly MaskEdit[]): Promise<Mask | null> {
+  async function planReplay(maskEdits: readonly MaskEdit[]): Promise<ReplayPlan> {
     const unpaintedEntries: StrokeEntry[] = [];
-    let mask: Mask | null = null;
+    let baseMask: Mask | null = null;
     for (const edit of [...maskEdits].reverse()) {
-      mask = cache.get(edit.id) ?? (await findStoredMask(edit));
-      if (mask !== null) break;
-      if (edit.kind === 'stroke') unpaintedEntries.push(edit);
+      baseMask = cache.get(edit.id) ?? (await findStoredMask(edit));
+      if (baseMask !== null) break;
+      if (edit.kind === 'stroke') unpaintedEntries.unshift(edit);
     }
+    return { maskEdits, baseMask, unpaintedEntries };
+  }
+
+  async function runReplay(plan: ReplayPlan): Promise<Mask | null> {
+    const lastEntry = plan.unpaintedEntries.at(-1);
+    if (lastEntry === undefined) return plan.baseMask;
+    const undoneMask = await replayUndoneTiles(pixelWorker, lastResolved, plan);
+    if (undoneMask !== null) {
+      cache.set(lastEntry.id, undoneMask);
+      return undoneMask;
+    }
+    let mask = plan.baseMask;
     // One stroke per task caches every intermediate mask, so the next undos paint nothing.
-    for (const entry of unpaintedEntries.reverse()) mask = await paintEntry(mask, entry);
+    for (const entry of plan.unpaintedEntries) mask = await paintEntry(mask, entry);
     return mask;
+  }
+
+  async function resolveMask(maskEdits: readonly MaskEdit[]): Promise<Mask | null> {
+    lastResolved = { maskEdits, mask: await runReplay(await planReplay(maskEdits)) };
+    return lastResolved.mask;
   }
 
   return { cache, resolveMask: (maskEdits) => runExclusive(() => resolveMask(maskEdits)) };

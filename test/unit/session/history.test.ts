@@ -13,6 +13,7 @@ import {
   readMaskValue,
   reopenAfterRestart,
   setBrightness,
+  startApp,
   startEditor,
 } from '../drafts/support';
 
@@ -107,6 +108,45 @@ describe('undo', () => {
     reopenedSession.redo();
 
     expect(await readMaskHash(reopenedSession)).toBe(expectedHashes[36]);
+  });
+});
+
+describe('undo of scattered strokes past the loaded snapshot', () => {
+  async function reopenScatteredDraft() {
+    const app = await startApp();
+    const { draftId, session } = await app.openNewDraft({ width: 640, height: 384 });
+    await session.removeBackground();
+    const expectedHashes = [null, await readMaskHash(session)];
+    for (const stroke of createStrokes(50)) {
+      const [x, y] = [stroke.points[0][0] * 6.5, stroke.points[0][1] * 5];
+      session.applyStroke({
+        ...stroke,
+        size: 50,
+        points: [
+          [x, y],
+          [x + 30, y],
+        ],
+      });
+      expectedHashes.push(await readMaskHash(session));
+    }
+    await session.close();
+    return { app, expectedHashes, session: await app.library.openDraft(draftId) };
+  }
+
+  it('is byte-exact', async () => {
+    const { session, expectedHashes } = await reopenScatteredDraft();
+
+    expect(await undoAndRecordHashes(session)).toEqual(expectedHashes);
+  });
+
+  it('paints the overlapping strokes in one task', async () => {
+    const { app, session } = await reopenScatteredDraft();
+    app.pixelWorker.taskNames.length = 0;
+
+    session.undo();
+    await session.waitUntilIdle();
+
+    expect(app.pixelWorker.taskNames.filter((name) => name === 'paintTiles')).toHaveLength(1);
   });
 });
 
