@@ -49,13 +49,15 @@ describe('ONNX Runtime', () => {
 });
 
 describe.each(PLATFORMS)('on %s', (platform) => {
-  it('builds the patched modules from source instead of taking them precompiled', async () => {
+  it('builds the modules with patches or feature flags from source', async () => {
     const { configuration } = await resolveExpoModules(platform);
 
     expect(configuration.buildFromSource).toEqual([
       'expo-image',
       'expo-image-manipulator',
       '@shopify/react-native-skia',
+      'react-native-reanimated',
+      'react-native-worklets',
     ]);
   });
 
