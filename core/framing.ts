@@ -1,6 +1,6 @@
 import { DEFAULT_DOC, type CropRatio, type EditDoc, type Layer } from './editDoc';
 import { snapSizeToRatio } from './geometry/crop';
-import { getLayerSceneRect, type LayerSizes } from './geometry/layer';
+import { getLayerSceneRect, transferLayer, type LayerSizes } from './geometry/layer';
 import {
   composeMatrices,
   getMatrixScale,
@@ -164,11 +164,13 @@ export function fitSubject(composition: Composition, options: FitOptions): EditD
   return moveLayersInsideCrop({ ...composition, doc });
 }
 
-/** Shows the whole photo again, with the subject unmoved. */
-export function resetFraming(composition: Composition): EditDoc {
-  const { crop, subjectTransform } = DEFAULT_DOC;
-  const doc = { ...resetSubjectScale(composition), crop, subjectTransform };
-  return moveLayersInsideCrop({ ...composition, doc });
+/** Shows the whole photo again, with the subject unmoved. Layers keep their position on screen. */
+export function resetFraming(doc: EditDoc, sourceSize: Size): EditDoc {
+  const resetDoc = { ...doc, crop: null, subjectTransform: DEFAULT_DOC.subjectTransform };
+  const layers = doc.layers.map((layer) =>
+    transferLayer(layer, { doc, sourceSize }, { doc: resetDoc, sourceSize }),
+  );
+  return { ...resetDoc, layers };
 }
 
 /** Returns the options that keep the proportions of the doc's output. */

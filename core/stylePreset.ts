@@ -1,16 +1,15 @@
 import type { Background, EditDoc, Layer, Orientation } from './editDoc';
 import { fitSubject, getCurrentFrameOptions } from './framing';
-import { reorientLayer } from './geometry/layer';
-import { composeMatrices, invertMatrix, transformPoint, transformVector } from './geometry/matrix';
+import { transferLayer } from './geometry/layer';
+import { composeMatrices, invertMatrix, transformVector } from './geometry/matrix';
 import {
   convertMatrixToOrientation,
   convertOutputAngleToScene,
   convertSceneAngleToOutput,
   getOrientationMatrix,
 } from './geometry/orientation';
-import { denormalizePoint, normalizePoint } from './geometry/point';
-import { getCoverScale, getShortEdge } from './geometry/rect';
-import { getOutputSize, getSceneToOutputMatrix } from './geometry/scene';
+import { getCoverScale } from './geometry/rect';
+import { getOutputSize } from './geometry/scene';
 import { getSubjectOutputRect } from './geometry/subject';
 import type { Size } from './geometry/types';
 import type { SubjectBounds } from './mask/types';
@@ -44,27 +43,6 @@ function reorientBackground(
     gradientAngle: convertOutputAngleToScene(outputAngle, next),
     imageOrientation,
     imageTransform: { ...background.imageTransform, ...imageOffset },
-  };
-}
-
-/** Gives `layer` the same position, size and angle in the output of `target` as in `template`. */
-function transferLayer(layer: Layer, template: StyleSubject, target: StyleSubject): Layer {
-  const templateOutputSize = getOutputSize(template.doc, template.sourceSize);
-  const targetOutputSize = getOutputSize(target.doc, target.sourceSize);
-  const templateOutputPoint = transformPoint(
-    getSceneToOutputMatrix(template.doc, template.sourceSize),
-    denormalizePoint(layer, template.sourceSize),
-  );
-  const targetScenePoint = transformPoint(
-    invertMatrix(getSceneToOutputMatrix(target.doc, target.sourceSize)),
-    denormalizePoint(normalizePoint(templateOutputPoint, templateOutputSize), targetOutputSize),
-  );
-  const templateCropScale = getShortEdge(templateOutputSize) / getShortEdge(template.sourceSize);
-  const targetCropScale = getShortEdge(targetOutputSize) / getShortEdge(target.sourceSize);
-  return {
-    ...reorientLayer(layer, template.doc, target.doc),
-    ...normalizePoint(targetScenePoint, target.sourceSize),
-    scale: (layer.scale * targetCropScale) / templateCropScale,
   };
 }
 

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type AccessibilityRole } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 
@@ -14,9 +15,6 @@ const TABS: readonly { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Home', icon: 'home' },
   { name: 'Settings', icon: 'settings' },
 ];
-
-/** React Native maps the `tab` role to no VoiceOver trait. */
-const TAB_ROLE = Platform.select<AccessibilityRole>({ ios: 'button', default: 'tab' });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (

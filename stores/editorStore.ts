@@ -86,8 +86,14 @@ export function createEditorStore(session: EditorSession, haptics: Haptics): Edi
       const { status } = await session.removeBackground();
       // A cancelled segmentation has closed its overlay, and a newer one may have opened it again.
       if (status === 'cancelled' || get().segmentationPhase !== 'running') return;
-      if (status === 'succeeded') haptics.playFeedback('success');
-      set({ segmentationPhase: status === 'succeeded' ? 'revealing' : 'idle' });
+      if (status === 'succeeded') {
+        haptics.playFeedback('success');
+        set({ segmentationPhase: 'revealing' });
+      } else {
+        // This tool's panel explains the failure.
+        get().selectTool('removeBackground');
+        set({ segmentationPhase: 'idle' });
+      }
     },
 
     closeSegmentationOverlay: () => {

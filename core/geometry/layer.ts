@@ -1,11 +1,18 @@
 'worklet';
 
 import type { EditDoc, Layer, Orientation } from '../editDoc';
-import { composeMatrices, createScaleMatrix, transformRect } from './matrix';
+import {
+  composeMatrices,
+  createScaleMatrix,
+  invertMatrix,
+  transformPoint,
+  transformRect,
+} from './matrix';
 import { getFlipMatrix, isMirrored } from './orientation';
+import { denormalizePoint, normalizePoint } from './point';
 import { createCenteredRect, getShortEdge } from './rect';
 import { normalizeDegrees } from './scalar';
-import { getTransformMatrix } from './scene';
+import { getOutputSize, getSceneToOutputMatrix, getTransformMatrix } from './scene';
 import type { Matrix, Rect, Size } from './types';
 
 /** At `layer.scale` 1, this many layer units span the short edge of the source. */
@@ -51,5 +58,32 @@ export function reorientLayer(layer: Layer, previous: Orientation, next: Orienta
     ...layer,
     rotation: normalizeDegrees(rotation + flipRotation - next.rotation),
     isMirrored: layer.isMirrored !== togglesMirroring,
+  };
+}
+
+interface SizedDoc {
+  doc: EditDoc;
+  sourceSize: Size;
+}
+
+/** Gives `layer` the same position, size and angle in the output of `destination` as in `origin`. */
+export function transferLayer(layer: Layer, origin: SizedDoc, destination: SizedDoc): Layer {
+  const originOutputSize = getOutputSize(origin.doc, origin.sourceSize);
+  const destinationOutputSize = getOutputSize(destination.doc, destination.sourceSize);
+  const originOutputPoint = transformPoint(
+    getSceneToOutputMatrix(origin.doc, origin.sourceSize),
+    denormalizePoint(layer, origin.sourceSize),
+  );
+  const destinationScenePoint = transformPoint(
+    invertMatrix(getSceneToOutputMatrix(destination.doc, destination.sourceSize)),
+    denormalizePoint(normalizePoint(originOutputPoint, originOutputSize), destinationOutputSize),
+  );
+  const originCropScale = getShortEdge(originOutputSize) / getShortEdge(origin.sourceSize);
+  const destinationCropScale =
+    getShortEdge(destinationOutputSize) / getShortEdge(destination.sourceSize);
+  return {
+    ...reorientLayer(layer, origin.doc, destination.doc),
+    ...normalizePoint(destinationScenePoint, destination.sourceSize),
+    scale: (layer.scale * destinationCropScale) / originCropScale,
   };
 }

@@ -1,6 +1,7 @@
 'worklet';
 
 import { getMatrixScale, invertMatrix, transformPoint } from '../geometry/matrix';
+import { createRectFromSize, getBoundingRect, inflateRect, intersectRects } from '../geometry/rect';
 import { clamp } from '../geometry/scalar';
 import type { Point, Size } from '../geometry/types';
 import { getSourceToScreenMatrix, type CanvasView } from '../geometry/viewport';
@@ -30,6 +31,14 @@ export function appendStrokePoint(stroke: Stroke, screenPoint: Point, view: Canv
     lastPoint === undefined ? Infinity : Math.hypot(x - lastPoint[0], y - lastPoint[1]);
   if (distance * getMatrixScale(getSourceToScreenMatrix(view)) < MIN_POINT_SPACING) return stroke;
   return { ...stroke, points: [...stroke.points, [x, y]] };
+}
+
+export function overlapsSource(stroke: Stroke, sourceSize: Size): boolean {
+  const pathBounds = getBoundingRect(stroke.points.map(([x, y]) => ({ x, y })));
+  return (
+    intersectRects(inflateRect(pathBounds, stroke.size / 2), createRectFromSize(sourceSize)) !==
+    null
+  );
 }
 
 /** The loupe is above `pointer`. Near the top it circles to the side that has more room. */

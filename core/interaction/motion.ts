@@ -26,7 +26,7 @@ import {
 } from '../geometry/rect';
 import { clamp, normalizeDegrees } from '../geometry/scalar';
 import { createCropSpec, getCropRect, getSourceToSceneMatrix } from '../geometry/scene';
-import type { Point, Size } from '../geometry/types';
+import type { Point, Rect, Size } from '../geometry/types';
 import { findLayer, updateLayer } from '../layers';
 import type { InteractionContext, MotionTarget } from './types';
 
@@ -155,24 +155,25 @@ export function applyMotion(
   }
 }
 
+/** Returns the scene-space bounds of the subject. An empty cutout counts as the whole photo. */
+export function getSubjectSceneRect(doc: EditDoc, context: InteractionContext): Rect {
+  const { sourceSize, subjectBounds } = context;
+  const sourceToScene = getSourceToSceneMatrix(doc, sourceSize);
+  const hull = subjectBounds ?? getRectCorners(createRectFromSize(sourceSize));
+  return getBoundingRect(hull.map((point) => transformPoint(sourceToScene, point)));
+}
+
 /** Returns the visible center of `target` in scene space. */
 export function getTargetCenter(
   doc: EditDoc,
   target: MotionTarget,
   context: InteractionContext,
 ): Point {
-  const { sourceSize, subjectBounds } = context;
-  if (target.kind === 'subject') {
-    const sourceToScene = getSourceToSceneMatrix(doc, sourceSize);
-    const hull = subjectBounds ?? getRectCorners(createRectFromSize(sourceSize));
-    return getRectCenter(
-      getBoundingRect(hull.map((point) => transformPoint(sourceToScene, point))),
-    );
-  }
+  if (target.kind === 'subject') return getRectCenter(getSubjectSceneRect(doc, context));
   const layer = target.kind === 'layer' ? findLayer(doc, target.layerId) : undefined;
   return layer === undefined
-    ? getRectCenter(getCropRect(doc.crop, sourceSize))
-    : denormalizePoint(layer, sourceSize);
+    ? getRectCenter(getCropRect(doc.crop, context.sourceSize))
+    : denormalizePoint(layer, context.sourceSize);
 }
 
 /** Copies only the position, scale and rotation of `target`, so concurrent edits of `doc` survive. */

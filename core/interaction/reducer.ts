@@ -2,7 +2,7 @@
 
 import { getDistance } from '../geometry/point';
 import { advanceGesture } from './advanceGesture';
-import { convertScreenPointToSource } from './brush';
+import { convertScreenPointToSource, overlapsSource } from './brush';
 import { selectAction } from './selectAction';
 import { findLayerAtPoint } from './selection';
 import type {
@@ -39,9 +39,16 @@ function startGesture(
   };
 }
 
-function getCommitEffects(state: InteractionState, gesture: Gesture): InteractionEffect[] {
+function getCommitEffects(
+  state: InteractionState,
+  gesture: Gesture,
+  context: InteractionContext,
+): InteractionEffect[] {
   const { action, isTap } = gesture;
-  if (action.kind === 'paint') return [{ type: 'applyStroke', stroke: action.stroke }];
+  if (action.kind === 'paint') {
+    const { stroke } = action;
+    return overlapsSource(stroke, context.sourceSize) ? [{ type: 'applyStroke', stroke }] : [];
+  }
   if (isTap || action.kind === 'crop') return [];
   if (action.kind === 'viewport') return [{ type: 'commitViewport', viewport: state.viewport }];
   return [{ type: 'commitTransform', target: action.target, doc: state.doc }];
@@ -84,7 +91,7 @@ function reducePointerDown(
   return {
     ...state,
     gesture: startGesture(state, action, pointers, event.timeMs),
-    effects: commitsPreviousAction ? getCommitEffects(state, gesture) : [],
+    effects: commitsPreviousAction ? getCommitEffects(state, gesture, context) : [],
   };
 }
 
@@ -127,7 +134,11 @@ function reducePointerUp(
     };
   }
   const tapEffects = gesture.isTap ? getTapEffects(state, gesture, context) : [];
-  return { ...state, gesture: null, effects: [...getCommitEffects(state, gesture), ...tapEffects] };
+  return {
+    ...state,
+    gesture: null,
+    effects: [...getCommitEffects(state, gesture, context), ...tapEffects],
+  };
 }
 
 /** Interprets raw touches on the canvas. A cancelled gesture keeps what it has done. */
@@ -145,6 +156,6 @@ export function reducePointerEvent(
     case 'up':
       return reducePointerUp(state, gesture, event, context);
     case 'cancel':
-      return { ...state, gesture: null, effects: getCommitEffects(state, gesture) };
+      return { ...state, gesture: null, effects: getCommitEffects(state, gesture, context) };
   }
 }

@@ -1,11 +1,23 @@
 'worklet';
 
 import type { EditDoc } from '../editDoc';
-import { getRectCenter } from '../geometry/rect';
+import {
+  createCenteredRect,
+  getBoundingRect,
+  getRectCenter,
+  getRectCorners,
+} from '../geometry/rect';
 import { clamp } from '../geometry/scalar';
 import { getCropRect } from '../geometry/scene';
+import type { Rect } from '../geometry/types';
 import { findLayer } from '../layers';
-import { applyMotion, createTranslation, getTargetCenter, type Motion } from './motion';
+import {
+  applyMotion,
+  createTranslation,
+  getSubjectSceneRect,
+  getTargetCenter,
+  type Motion,
+} from './motion';
 import type { InteractionContext, MotionTarget, SnapState } from './types';
 
 const SNAP_DISTANCE_DP = 6;
@@ -16,9 +28,20 @@ function getTargetRotation(doc: EditDoc, target: MotionTarget): number {
   return doc.subjectTransform.rotation;
 }
 
+/** Returns the scene rect in which the center of `target` leaves part of it inside the crop. */
+function getCenterLimits(doc: EditDoc, target: MotionTarget, context: InteractionContext): Rect {
+  const cropRect = getCropRect(doc.crop, context.sourceSize);
+  if (target.kind !== 'subject') return cropRect;
+  const subjectRect = getSubjectSceneRect(doc, context);
+  return createCenteredRect(getRectCenter(cropRect), {
+    width: cropRect.width + Math.max(0, subjectRect.width - cropRect.width / 2),
+    height: cropRect.height + Math.max(0, subjectRect.height - cropRect.height / 2),
+  });
+}
+
 /**
  * Applies `motion` to a layer or the subject, snapping to right angles and to the center of the
- * crop. The target's center stays inside the crop, so it cannot be dragged out of reach.
+ * crop. The target cannot be dragged out of the crop.
  */
 export function applySnappedMotion(
   doc: EditDoc,
@@ -42,9 +65,14 @@ export function applySnappedMotion(
     y: Math.abs(center.y - cropCenter.y) * dpPerScenePixel <= SNAP_DISTANCE_DP,
     rotation: snapsRotation,
   };
+  // A target that starts outside its limits, as after a crop, must not jump inside them.
+  const limits = getBoundingRect([
+    ...getRectCorners(getCenterLimits(movedDoc, target, context)),
+    getTargetCenter(doc, target, context),
+  ]);
   const snappedCenter = {
-    x: snap.x ? cropCenter.x : clamp(center.x, cropRect.x, cropRect.x + cropRect.width),
-    y: snap.y ? cropCenter.y : clamp(center.y, cropRect.y, cropRect.y + cropRect.height),
+    x: snap.x ? cropCenter.x : clamp(center.x, limits.x, limits.x + limits.width),
+    y: snap.y ? cropCenter.y : clamp(center.y, limits.y, limits.y + limits.height),
   };
   return {
     doc: applyMotion(movedDoc, target, createTranslation(center, snappedCenter), context),

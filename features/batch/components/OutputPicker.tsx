@@ -81,8 +81,9 @@ export function OutputPicker({ output, onChange }: OutputPickerProps): ReactElem
         }}
       />
       <AppText variant="small" color="textSecondary" align="center">
-        Your drafts stay as they are. Photos are never enlarged, so a small one gives a smaller file
-        of the same shape.
+        Your drafts stay as they are. Shop and social sizes show the whole cutout, even if you
+        cropped it. Photos are never enlarged, so a small one gives a smaller file of the same
+        shape.
       </AppText>
     </View>
   );

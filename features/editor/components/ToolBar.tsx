@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { COLORS } from '@/constants/colors';
 import { TABLET_SCALE } from '@/constants/layout';
 import { RADII } from '@/constants/radii';
@@ -57,7 +58,7 @@ export function ToolBar(): ReactElement {
         return (
           <Touchable
             key={tool.id}
-            accessibilityRole="tab"
+            accessibilityRole={TAB_ROLE}
             accessibilityLabel={tool.label}
             aria-selected={isActive}
             onPress={() => handleToolPress(tool)}

@@ -1,8 +1,11 @@
-import { getPixel } from '@/test/support/images';
+import { getRectCenter } from '@/core/geometry/rect';
+import { FILTERS } from '@/features/editor/config/filters';
+import { getMaxDifference, getPixel } from '@/test/support/images';
 
 import { captureScreenshot } from '../support/photos';
+import { getBounds } from '../support/touch';
 import { expect, test } from './editorPage';
-import { createPlainPhoto, PHOTO_COLOR } from './photos';
+import { createPlainPhoto, PHOTO_COLOR, PHOTO_SIZE } from './photos';
 
 test('the real model finds no subject in a blank photo', async ({ page, editor }) => {
   await editor.startWithPhoto(await createPlainPhoto());
@@ -46,6 +49,69 @@ test('a stroke lands on the pixel under the pointer when rotated and zoomed', as
 
   const image = await editor.exportImage();
   expect([120, 126].map((x) => getPixel(image, { x, y: 120 })[3])).toEqual([0, 255]);
+});
+
+test('the cursor has the true size of the brush', async ({ page, touch, editor }) => {
+  await editor.startWithPhoto(await createPlainPhoto());
+  await editor.selectTool('Brush');
+  const dpPerPixel = (await editor.getOutputBounds()).width / PHOTO_SIZE.width;
+
+  await touch.press(await editor.getOutputPoint({ x: 0.3, y: 0.8 }));
+
+  const diameter = await page
+    .getByTestId('brush-cursor')
+    .evaluate((path: SVGPathElement) => path.getBBox().width);
+  expect(diameter).toBeCloseTo(40 * dpPerPixel, 0);
+});
+
+test('the loupe shows the pixels under the pointer', async ({ page, touch, editor }) => {
+  await editor.startWithCutout(await createPlainPhoto());
+  await editor.selectTool('Brush');
+  await editor.tapOption('Restore');
+
+  await touch.press(await editor.getOutputPoint({ x: 0.2, y: 0.3 }));
+
+  await expect
+    .poll(async () =>
+      getPixel(
+        await captureScreenshot(page),
+        getRectCenter((await page.getByTestId('loupe-cursor').boundingBox())!),
+      ),
+    )
+    .toEqual(PHOTO_COLOR);
+});
+
+test('an applied crop can be widened again by its edge handle', async ({ page, touch, editor }) => {
+  await editor.startWithPhoto(await createPlainPhoto());
+  await editor.selectTool('Crop');
+  await editor.tapOption('1:1');
+  await editor.tapButton('Apply');
+  await editor.selectTool('Crop');
+  await editor.tapOption('Free');
+  const frame = await getBounds(page.getByTestId('crop-frame'));
+  const { y } = getRectCenter(frame);
+
+  await touch.drag({ x: frame.x + frame.width, y }, { x: 380, y });
+  await editor.tapButton('Apply');
+
+  expect((await editor.exportImage()).width).toBe(350);
+});
+
+test('a filter thumbnail shows the picture with that filter', async ({ page, editor }) => {
+  const { label } = FILTERS[2];
+  await editor.startWithPhoto(await createPlainPhoto());
+  await editor.selectTool('Filters');
+  await editor.tapOption(label);
+  const expectedColor = getPixel(await editor.exportImage(), { x: 0, y: 0 });
+  await editor.tapOption('None');
+
+  const center = getRectCenter(await getBounds(page.getByRole('radio', { name: label })));
+
+  await expect
+    .poll(async () =>
+      getMaxDifference(getPixel(await captureScreenshot(page), center), expectedColor),
+    )
+    .toBeLessThanOrEqual(1);
 });
 
 test('the removed area shows faintly while restoring', async ({ page, editor }) => {

@@ -56,12 +56,10 @@ async function compareCanvasWithExport(page: Page, editor: EditorPage, pageRects
   const [overall, ...inRects] = [clip, ...pageRects].map((rect) =>
     getMeanDifference(screenshot, downscaledExport, { ...rect, ...subtractPoints(rect, clip) }),
   );
-  test
-    .info()
-    .annotations.push({
-      type: 'mean differences',
-      description: [overall, ...inRects].map((value) => value.toFixed(2)).join(', '),
-    });
+  test.info().annotations.push({
+    type: 'mean differences',
+    description: [overall, ...inRects].map((value) => value.toFixed(2)).join(', '),
+  });
   return { overall, inRects };
 }
 

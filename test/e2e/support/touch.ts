@@ -4,6 +4,7 @@ import { getRectCenter } from '@/core/geometry/rect';
 import type { Point, Rect } from '@/core/geometry/types';
 
 const DEFAULT_STEP_COUNT = 10;
+const REST_DURATION_MS = 120;
 const LONG_PRESS_DURATION_MS = 1000;
 
 /** A point in page coordinates, or the center of an element. */
@@ -53,6 +54,12 @@ export async function createTouch(page: Page) {
     for (let step = 1; step <= stepCount; step++) await move(...getPoints(step / stepCount));
   }
 
+  /** Chromium treats a fast release as a fling, and then drops the next tap to stop it. */
+  async function releaseAtRest() {
+    await page.waitForTimeout(REST_DURATION_MS);
+    await release();
+  }
+
   /** Queues all events at once, so that a slow frame cannot turn a tap into a long press. */
   async function tapRepeatedly(target: TouchTarget, tapCount: number) {
     const point = await resolvePoint(target);
@@ -89,7 +96,7 @@ export async function createTouch(page: Page) {
         ],
         stepCount,
       );
-      await release();
+      await releaseAtRest();
     },
 
     /** Scales, rotates and pans with two pointers that start side by side around `target`. */
@@ -111,7 +118,7 @@ export async function createTouch(page: Page) {
       };
       await press(...getPoints(0));
       await moveAlong(getPoints, options.stepCount);
-      await release();
+      await releaseAtRest();
     },
   };
 }

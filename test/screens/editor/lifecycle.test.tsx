@@ -64,6 +64,14 @@ describe('Remove BG', () => {
     expect(await screen.findByText('No subject found — try the brush')).toBeOnTheScreen();
   });
 
+  it('explains a failure that the Background panel started', async () => {
+    await openEditor('Background', await createServicesWithModel(async () => createAlpha(0)));
+
+    await pressControl(/^Remove BG to see/);
+
+    expect(await screen.findByText('No subject found — try the brush')).toBeOnTheScreen();
+  });
+
   it('accepts a subject under 1% on request', async () => {
     await openEditor(
       'Remove BG',

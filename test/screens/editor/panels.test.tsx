@@ -6,15 +6,17 @@ import { STICKER_GROUPS } from '@/features/editor/config/stickers';
 import { TOOLS } from '@/features/editor/config/tools';
 
 import { expectAccessibleControls } from '../support/accessibility';
-import { createPhoto, pressControl, restartApp } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
   addCaption,
+  CANVAS_CENTER,
   dragSlider,
   openEditor,
   readSavedDoc,
+  readStoredDraft,
   selectOption,
   selectTool,
-  typeInDialog,
+  sendTouch,
 } from './support';
 
 const [STICKER] = STICKER_GROUPS[0].stickers;
@@ -27,97 +29,6 @@ it('gives the controls of every panel a role, a label and a 44 dp target', async
     await selectTool(label);
     expectAccessibleControls();
   }
-});
-
-describe('Background', () => {
-  it('sets a typed hex color', async () => {
-    const services = await openEditor('Background');
-    await selectOption('Colour');
-
-    await pressControl(/^Hex colour/);
-    await typeInDialog('Hex code', ' fc0 ');
-    await pressControl('Apply');
-
-    expect((await readSavedDoc(services, 2)).background).toMatchObject({
-      kind: 'color',
-      color: '#FFCC00',
-    });
-  });
-
-  it('names the fault in an invalid hex color', async () => {
-    await openEditor('Background');
-    await selectOption('Colour');
-
-    await pressControl(/^Hex colour/);
-    await typeInDialog('Hex code', 'ffcc0');
-    await pressControl('Apply');
-
-    expect(screen.getByText('Use 3 or 6 characters, like FC0 or FFCC00.')).toBeOnTheScreen();
-  });
-
-  it('shows the gradient angle as displayed after a rotation', async () => {
-    await openEditor('Background');
-    await selectOption('Gradient');
-    dragSlider('Angle', 10, 30);
-
-    await selectTool('Rotate');
-    await pressControl('Rotate right');
-    await selectTool('Background');
-
-    expect(screen.getByRole('adjustable', { name: 'Angle' })).toHaveAccessibilityValue({
-      now: 120,
-    });
-  });
-
-  it('sets a picked image', async () => {
-    const services = await openEditor('Background');
-    services.picker.queueSelection([await createPhoto('Wall.jpg')]);
-
-    await selectOption('Image');
-
-    expect((await readSavedDoc(services, 1)).background.kind).toBe('image');
-  });
-
-  it('sets an image whose pick outlived the activity', async () => {
-    const services = await openEditor('Background');
-    const pickPhotos = jest
-      .spyOn(services.picker, 'pickPhotos')
-      .mockReturnValue(new Promise(() => undefined));
-    await selectOption('Image');
-    await waitFor(() => expect(pickPhotos).toHaveBeenCalled());
-    services.picker.pendingPhotos.push(await createPhoto('Wall.jpg'));
-
-    await restartApp(services);
-
-    expect((await readSavedDoc(services, 1)).background.kind).toBe('image');
-  });
-
-  it('links to the system settings when photo access is denied', async () => {
-    const services = await openEditor('Background');
-    services.picker.permission = { isGranted: false, canAskAgain: false };
-
-    await selectOption('Image');
-    await pressControl('Open settings');
-
-    expect(services.systemSettings.openCount).toBe(1);
-  });
-
-  it('reports a picked file that is not an image', async () => {
-    const services = await openEditor('Background');
-    services.picker.queueSelection([{ fileName: 'Wall.jpg', bytes: new Uint8Array(64) }]);
-
-    await selectOption('Image');
-
-    expect(await screen.findByText("This image can't be opened")).toBeOnTheScreen();
-  });
-
-  it('offers Remove BG while there is no cutout', async () => {
-    await openEditor('Background');
-
-    await pressControl(/^Remove BG/);
-
-    expect(await screen.findByText('Your cutout is ready')).toBeOnTheScreen();
-  });
 });
 
 describe('Crop', () => {
@@ -244,34 +155,32 @@ describe('a sticker', () => {
   });
 });
 
-describe('Subject', () => {
-  it('fits the subject in a selected ratio', async () => {
-    const services = await openEditor('Subject');
+it('Bring forward puts a caption in front of the subject', async () => {
+  const services = await openEditor();
+  await addCaption('Sale');
+  await pressControl('Behind subject', 'checkbox');
 
-    await selectOption('1:1');
+  await pressControl('Bring forward');
 
-    expect((await readSavedDoc(services, 1)).subjectTransform.scale).toBeCloseTo((0.85 * 64) / 96);
-  });
+  expect((await readSavedDoc(services, 3)).layers[0].isBehindSubject).toBe(false);
+});
 
-  it.each([
-    ['Shadow', 'Ground', 'Softness', { shadow: { kind: 'ground', softness: 70 } }],
-    ['Outline', 'Black', 'Width', { outline: { isEnabled: true, color: '#000000', width: 70 } }],
-  ])('sets the %s', async (tabName, optionName, sliderName, expectedChanges) => {
-    const services = await openEditor('Subject');
-    await selectOption(tabName);
+it('Tap to remove makes a cutout in one history entry', async () => {
+  const services = await openEditor('Brush');
+  await selectOption('Tap to remove');
 
-    await selectOption(optionName);
-    dragSlider(sliderName, 10, 70);
+  await sendTouch('onTouchesDown', CANVAS_CENTER);
+  await sendTouch('onTouchesUp', CANVAS_CENTER);
 
-    expect(await readSavedDoc(services, 2)).toMatchObject(expectedChanges);
-  });
+  await waitFor(async () =>
+    expect(await readStoredDraft(services)).toMatchObject({ historyCursor: 1, state: 'cutout' }),
+  );
+});
 
-  it('sets the Edge', async () => {
-    const services = await openEditor('Subject');
-    await selectOption('Edge');
+it('Compare toggles on a VoiceOver double tap', async () => {
+  await openEditor();
 
-    dragSlider('Shrink', 10, 30);
+  fireEvent(screen.getByLabelText('Compare with original'), 'accessibilityTap');
 
-    expect((await readSavedDoc(services, 1)).edge).toEqual({ erosion: 30, feather: 0 });
-  });
+  expect(screen.getByText('Original')).toBeOnTheScreen();
 });

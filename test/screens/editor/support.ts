@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { GestureType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import type { Draft } from '@/core/draft';
 import type { EditDoc } from '@/core/editDoc';
 import type { Point } from '@/core/geometry/types';
@@ -26,7 +27,7 @@ export async function layOutView(testId: string) {
 }
 
 export function selectTool(name: string) {
-  return pressControl(name, 'tab');
+  return pressControl(name, TAB_ROLE);
 }
 
 export function selectOption(name: string) {

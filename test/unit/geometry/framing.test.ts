@@ -200,9 +200,20 @@ it('resets a fitted doc to the whole photo', () => {
     { x: 0, y: 0, width: 400, height: 1700 },
   );
 
-  expect(resetFraming({ ...composition, doc: fitInRatio(composition, '1:1') })).toEqual(
-    DEFAULT_DOC,
-  );
+  expect(resetFraming(fitInRatio(composition, '1:1'), composition.sourceSize)).toEqual(DEFAULT_DOC);
+});
+
+it('leaves the layers unchanged when a moved subject is reset', () => {
+  const sourceSize = { width: 1000, height: 2000 };
+  const doc = addStickerLayer(DEFAULT_DOC, sourceSize, {
+    id: 'layer',
+    stickerId: 'sticker',
+    hasLettering: true,
+  });
+
+  const movedDoc = { ...doc, subjectTransform: { x: 0.3, y: 0.5, scale: 0.5, rotation: 0 } };
+
+  expect(resetFraming(movedDoc, sourceSize)).toEqual(doc);
 });
 
 describe('applyStylePreset', () => {

@@ -47,6 +47,14 @@ describe('a stroke', () => {
     ]);
   });
 
+  it('is dropped when it lies outside the photo', () => {
+    const canvas = createCanvas({ mode: 'brush', sourceSize: { width: 400, height: 800 } });
+
+    canvas.drag({ x: 10, y: 10 }, { x: 60, y: 300 });
+
+    expect(canvas.getEffects('applyStroke')).toEqual([]);
+  });
+
   it('is not left behind by a pinch', () => {
     const canvas = createCanvas({ mode: 'brush' });
 

@@ -115,6 +115,13 @@ describe('a drag', () => {
     expect(canvas.getState().doc.subjectTransform).toMatchObject({ x: 0.75, y: 0.25 });
   });
 
+  it('does not displace a subject whose center is outside the crop', () => {
+    const crop = { ratio: 'free', x: 0.4, y: 0, w: 0.2, h: 0.2 } as const;
+    const canvas = createCanvas({ mode: 'subject' }, { doc: { ...DEFAULT_DOC, crop } });
+    canvas.drag(CENTER, { x: 220, y: 200 });
+    expect(canvas.getState().doc.subjectTransform.y).toBe(0.5);
+  });
+
   it('moves the background image no further than its edge', () => {
     const canvas = createCanvas({
       mode: 'backgroundImage',

@@ -90,6 +90,7 @@ function AccessibleTarget({
         ...actions.map((action) => ({ name: action.name, label: action.label })),
       ]}
       onAccessibilityAction={handleAccessibilityAction}
+      onAccessibilityTap={onActivate}
       style={[styles.target, { left: rect.x, top: rect.y }]}
     />
   );

@@ -2,9 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { Touchable } from '@/components/Touchable';
-
-import { CanvasIcon } from './CanvasIcon';
+import { CanvasButton } from './CanvasButton';
 import { StatusLabel } from './StatusLabel';
 
 /** Shows the original while held. A screen reader cannot hold, so its activation toggles. */
@@ -23,17 +21,17 @@ export function CompareButton({
   return (
     <>
       {showsOriginal && <StatusLabel text="Original" />}
-      <Touchable
+      <CanvasButton
+        icon="eye"
         accessibilityLabel="Compare with original"
         aria-selected={showsOriginal}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => setShowsOriginal(!showsOriginal)}
+        onAccessibilityTap={() => setShowsOriginal(!showsOriginal)}
         onPressIn={() => setShowsOriginal(true)}
         onPressOut={() => setShowsOriginal(false)}
         style={styles.button}
-      >
-        <CanvasIcon icon="eye" />
-      </Touchable>
+      />
     </>
   );
 }

@@ -55,7 +55,7 @@ export function EditorCanvas({ canvasSize, ref }: EditorCanvasProps): ReactEleme
         <GradientView stops={gradientStops} view={view} liveView={canvasState.view} />
       )}
       <SceneCanvas canvasState={canvasState} />
-      {mode === 'brush' && <BrushOverlay canvasState={canvasState} />}
+      {mode === 'brush' && <BrushOverlay canvasState={canvasState} canvasSize={canvasSize} />}
       {mode === 'crop' && <CropOverlay canvasState={canvasState} />}
       {mode !== 'brush' && mode !== 'crop' && <TransformOverlay canvasState={canvasState} />}
       <GestureDetector gesture={recognizer}>

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { useServices } from '@/context/ServicesProvider';
 import { getSelectionControlPoint, type SelectionControl } from '@/core/interaction/selection';
@@ -10,6 +9,7 @@ import { bringLayerToFront, deleteLayer, duplicateLayer, findLayer } from '@/cor
 
 import type { CanvasState } from '../../hooks/useCanvasState';
 import { useEditor } from '../EditorProvider';
+import { CanvasButton } from './CanvasButton';
 import { CanvasIcon } from './CanvasIcon';
 
 interface SelectionControlsProps {
@@ -56,25 +56,22 @@ export function SelectionControls(props: SelectionControlsProps): ReactElement {
   return (
     <>
       <SelectionCorner {...props} control="bringToFront">
-        <Touchable
+        <CanvasButton
+          icon="layers"
           accessibilityLabel="Bring forward"
           onPress={() => session.updateDoc((doc) => bringLayerToFront(doc, layerId))}
-        >
-          <CanvasIcon icon="layers" />
-        </Touchable>
+        />
       </SelectionCorner>
       <SelectionCorner {...props} control="duplicate">
-        <Touchable accessibilityLabel="Duplicate" onPress={duplicateSelectedLayer}>
-          <CanvasIcon icon="copy" />
-        </Touchable>
+        <CanvasButton icon="copy" accessibilityLabel="Duplicate" onPress={duplicateSelectedLayer} />
       </SelectionCorner>
       <SelectionCorner {...props} control="delete">
-        <Touchable
+        <CanvasButton
+          icon="trash-2"
+          color="danger"
           accessibilityLabel="Delete"
           onPress={() => session.updateDoc((doc) => deleteLayer(doc, layerId))}
-        >
-          <CanvasIcon icon="trash-2" color="danger" />
-        </Touchable>
+        />
       </SelectionCorner>
       <SelectionCorner {...props} control="transform">
         <CanvasIcon icon="refresh-cw" color="primaryDark" />

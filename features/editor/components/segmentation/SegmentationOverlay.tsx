@@ -21,6 +21,8 @@ const MAX_HEIGHT_FRACTION = 0.5;
 export function SegmentationOverlay(): ReactElement {
   const { closeSegmentationOverlay } = useEditor().store.getState();
   const isRunning = useEditorState((state) => state.segmentationPhase === 'running');
+  // The mask is applied shortly before the preview shows it.
+  const canCancel = useEditorState((state) => state.state === 'processing');
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const length = Math.round(Math.min(width * MAX_WIDTH_FRACTION, height * MAX_HEIGHT_FRACTION));
@@ -56,7 +58,7 @@ export function SegmentationOverlay(): ReactElement {
         label="Cancel"
         variant="secondary"
         size="large"
-        isDisabled={!isRunning}
+        isDisabled={!canCancel}
         onPress={closeSegmentationOverlay}
       />
     </View>

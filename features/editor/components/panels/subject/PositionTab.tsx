@@ -65,7 +65,7 @@ export function PositionTab(): ReactElement {
           label="Reset"
           size="small"
           variant="secondary"
-          onPress={() => session.updateDoc((doc) => resetFraming(measureDoc(doc)))}
+          onPress={() => session.updateDoc((doc) => resetFraming(doc, sourceSize))}
         />
       </ControlRow>
       <RatioChips selectedRatio={displayedRatio} onSelect={fitInRatio} />
