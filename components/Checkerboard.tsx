@@ -4,7 +4,7 @@ import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 
 import { COLORS } from '@/constants/colors';
 
-export const CHECKERBOARD_SQUARE_SIZE = 12;
+const CHECKERBOARD_SQUARE_SIZE = 12;
 
 interface CheckerboardProps {
   squareSize?: number;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
@@ -13,8 +13,6 @@ export interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
   isDisabled?: boolean;
-  /** Read after the label, for example the reason for `isDisabled`. */
-  accessibilityHint?: string;
 }
 
 interface SegmentedControlProps<Value extends string> {
@@ -23,7 +21,6 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly SegmentOption<Value>[];
   value: Value;
   onChange(value: Value): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -31,10 +28,9 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  style,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.track, style]}>
+    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -42,7 +38,6 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             accessibilityRole="radio"
             accessibilityLabel={option.label}
-            accessibilityHint={option.accessibilityHint}
             aria-checked={isSelected}
             isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}

@@ -12,7 +12,6 @@ export const COLORS = {
   surface: '#FFFFFF',
   surfaceMuted: '#EAEAEA',
   surfaceInverse: '#1C1C1C',
-  iconBackground: '#FCFBF7',
   border: '#EAEAEA',
   track: '#DCDCDC',
   illustration: '#C8C8C8',

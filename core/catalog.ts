@@ -1,10 +1,12 @@
-/** Row types of the bundled tables. The scene receives the tables as a parameter. */
+import type { ColorMatrix } from './colorMatrix';
+
+// Row types of the bundled tables. The scene receives the tables as a parameter.
 
 export interface FilterPreset {
   id: string;
   label: string;
-  /** Row-major 4×5 matrix on unpremultiplied RGBA in [0, 1], at intensity 100. */
-  colorMatrix: readonly number[];
+  /** At intensity 100. */
+  colorMatrix: ColorMatrix;
 }
 
 /** SVG path data in a 100×100 view box. Strokes have round caps and joins. */

@@ -106,7 +106,6 @@ export type Background = z.infer<typeof backgroundSchema>;
 export type CropSpec = z.infer<typeof cropSpecSchema>;
 export type CropRatio = CropSpec['ratio'];
 export type Adjust = z.infer<typeof adjustSchema>;
-export type FilterRef = z.infer<typeof filterRefSchema>;
 export type Transform = z.infer<typeof transformSchema>;
 export type Layer = z.infer<typeof layerSchema>;
 export type Shadow = z.infer<typeof shadowSchema>;
@@ -141,4 +140,8 @@ export const DEFAULT_DOC: EditDoc = {
 
 export function updateBackground(doc: EditDoc, changes: Partial<Background>): EditDoc {
   return { ...doc, background: { ...doc.background, ...changes } };
+}
+
+export function getVisibleBackgroundPath({ background }: EditDoc): string | null {
+  return background.kind === 'image' ? background.imagePath : null;
 }

@@ -11,7 +11,7 @@ import { TextField } from '../TextField';
 
 type ForwardedInputProps = Pick<
   TextInputProps,
-  'placeholder' | 'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'keyboardType' | 'onChangeText'
+  'placeholder' | 'maxLength' | 'autoCapitalize' | 'autoCorrect' | 'onChangeText'
 >;
 
 export interface InputDialogOptions extends ForwardedInputProps {

@@ -1,12 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, TABLET_SCALE } from '@/constants/layout';
@@ -31,7 +25,6 @@ interface SliderRowProps extends SliderValueProps {
   isDisabled?: boolean;
   /** The change per screen reader increment. */
   accessibilityStep?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** An integer slider. A range that includes negative values shows signed values. */
@@ -41,7 +34,6 @@ export function SliderRow({
   isCompact = false,
   isDisabled = false,
   accessibilityStep = 5,
-  style,
   ...valueProps
 }: SliderRowProps): ReactElement {
   const { minimumValue, maximumValue, resetValue } = valueProps;
@@ -102,7 +94,7 @@ export function SliderRow({
 
   if (isCompact) {
     return (
-      <View style={[styles.compactRow, isDisabled && styles.disabled, style]}>
+      <View style={[styles.compactRow, isDisabled && styles.disabled]}>
         <View aria-hidden style={{ minWidth: COMPACT_LABEL_WIDTH * textScale }}>
           <AppText variant="label" color="textSecondary" isCompact>
             {label}
@@ -119,7 +111,7 @@ export function SliderRow({
   }
 
   return (
-    <View style={[isDisabled && styles.disabled, style]}>
+    <View style={isDisabled && styles.disabled}>
       <View aria-hidden style={styles.heading}>
         <AppText variant="label" color="textSecondary" isCompact>
           {label}

@@ -1,4 +1,4 @@
-import type { EditDoc } from '../editDoc';
+import { updateBackground, type EditDoc } from '../editDoc';
 import { fitSubject, type Composition } from '../framing';
 import { snapSizeToRatio } from '../geometry/crop';
 import { getLongEdge, limitLongEdge } from '../geometry/rect';
@@ -30,14 +30,13 @@ function applyPresetBackground(doc: EditDoc, preset: ExportPreset): EditDoc {
   if (preset.background === 'sticker') {
     const width = doc.outline.isEnabled ? doc.outline.width : STICKER_OUTLINE_WIDTH;
     return {
-      ...doc,
-      background: { ...doc.background, kind: 'none' },
+      ...updateBackground(doc, { kind: 'none' }),
       outline: { isEnabled: true, color: WHITE, width },
     };
   }
   const isWhite =
     preset.background === 'white' || (preset.background === 'opaque' && !supportsJpeg(doc));
-  return isWhite ? { ...doc, background: { ...doc.background, kind: 'color', color: WHITE } } : doc;
+  return isWhite ? updateBackground(doc, { kind: 'color', color: WHITE }) : doc;
 }
 
 function createPresetPlan(composition: Composition, preset: ExportPreset): ExportPlan {

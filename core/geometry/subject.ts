@@ -1,6 +1,7 @@
 'worklet';
 
 import type { EditDoc, Shadow } from '../editDoc';
+import type { SubjectBounds } from '../mask/types';
 import {
   composeMatrices,
   createScaleMatrix,
@@ -8,7 +9,15 @@ import {
   transformPoint,
   transformRect,
 } from './matrix';
-import { getBoundingRect, getLongEdge, getRectCenter, getUnionRect, inflateRect } from './rect';
+import {
+  createRectFromSize,
+  getBoundingRect,
+  getLongEdge,
+  getRectCenter,
+  getRectCorners,
+  getUnionRect,
+  inflateRect,
+} from './rect';
 import { interpolate } from './scalar';
 import { getSourceToOutputMatrix } from './scene';
 import type { Matrix, Point, Rect, Size } from './types';
@@ -28,6 +37,11 @@ export interface ShadowGeometry {
   /** Maps the subject's silhouette to its shadow, in output space. */
   matrix: Matrix;
   sigma: number;
+}
+
+/** An empty cutout, whose `subjectBounds` is null, counts as the whole source. */
+export function getSubjectHull(subjectBounds: SubjectBounds, sourceSize: Size): readonly Point[] {
+  return subjectBounds ?? getRectCorners(createRectFromSize(sourceSize));
 }
 
 /** Returns the outline's width in source pixels. `hull` is the subject's convex hull. */

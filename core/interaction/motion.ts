@@ -15,17 +15,16 @@ import {
 } from '../geometry/point';
 import {
   createCenteredRect,
-  createRectFromSize,
   getBoundingRect,
   getContainScale,
   getRectCenter,
-  getRectCorners,
   getShortEdge,
   moveRectInside,
   scaleSize,
 } from '../geometry/rect';
 import { clamp, normalizeDegrees } from '../geometry/scalar';
 import { createCropSpec, getCropRect, getSourceToSceneMatrix } from '../geometry/scene';
+import { getSubjectHull } from '../geometry/subject';
 import type { Point, Rect, Size } from '../geometry/types';
 import { findLayer, updateLayer } from '../layers';
 import type { InteractionContext, MotionTarget } from './types';
@@ -155,11 +154,11 @@ export function applyMotion(
   }
 }
 
-/** Returns the scene-space bounds of the subject. An empty cutout counts as the whole photo. */
+/** Returns the scene-space bounds of the subject. */
 export function getSubjectSceneRect(doc: EditDoc, context: InteractionContext): Rect {
   const { sourceSize, subjectBounds } = context;
   const sourceToScene = getSourceToSceneMatrix(doc, sourceSize);
-  const hull = subjectBounds ?? getRectCorners(createRectFromSize(sourceSize));
+  const hull = getSubjectHull(subjectBounds, sourceSize);
   return getBoundingRect(hull.map((point) => transformPoint(sourceToScene, point)));
 }
 

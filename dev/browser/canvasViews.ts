@@ -1,12 +1,12 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import type { ISkiaViewApiWeb } from '@shopify/react-native-skia/lib/module/specs/NativeSkiaModule.web';
-import type { CanvasKit, GrDirectContext, Surface } from 'canvaskit-wasm';
+import type { CanvasKit, Surface } from 'canvaskit-wasm';
+
+import { createGpuContext, type GpuContext } from './gpuContext';
 
 declare const SkiaViewApi: ISkiaViewApiWeb;
 
-interface GpuResources {
-  contextHandle: number;
-  context: GrDirectContext;
+interface GpuResources extends GpuContext {
   surface: Surface | null;
 }
 
@@ -53,15 +53,11 @@ function installPictureCleanup(viewApi: ISkiaViewApiWeb): void {
 function installGpuContextReuse(canvasKit: CanvasKit): void {
   const resourcesByCanvas = new Map<HTMLCanvasElement, GpuResources>();
 
-  function createResources(canvas: HTMLCanvasElement): GpuResources {
-    const contextHandle = canvasKit.GetWebGLContext(canvas);
-    const context = canvasKit.MakeWebGLContext(contextHandle);
-    if (context === null) throw new Error(`MakeWebGLContext failed (handle ${contextHandle})`);
-    return { contextHandle, context, surface: null };
-  }
-
   canvasKit.MakeWebGLCanvasSurface = (canvas: HTMLCanvasElement) => {
-    const resources = resourcesByCanvas.get(canvas) ?? createResources(canvas);
+    const resources = resourcesByCanvas.get(canvas) ?? {
+      ...createGpuContext(canvasKit, canvas),
+      surface: null,
+    };
     resourcesByCanvas.set(canvas, resources);
     resources.surface?.delete();
     // A screen under another one has a size of 0, for which Skia creates no surface.

@@ -1,23 +1,18 @@
-import { JsiSkSurface } from '@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface';
 import type { SkSurface } from '@shopify/react-native-skia';
+import { JsiSkSurface } from '@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface';
 import type { CanvasKit, GrDirectContext } from 'canvaskit-wasm';
 
 import { createImageFromBytes } from '@/render/mask/pixels';
 import { AlphaType, ColorType, type SkiaApi } from '@/render/skia';
 
-function createGpuContext(canvasKit: CanvasKit): GrDirectContext {
-  const contextHandle = canvasKit.GetWebGLContext(document.createElement('canvas'));
-  const context = canvasKit.MakeWebGLContext(contextHandle);
-  if (context === null) throw new Error(`MakeWebGLContext failed (handle ${contextHandle})`);
-  return context;
-}
+import { createGpuContext } from './gpuContext';
 
 /** Shares one WebGL context. The web version leaks one per surface, and Chromium allows only 16. */
 export function installOffscreenSurfaces(skia: SkiaApi, canvasKit: CanvasKit): void {
   let context: GrDirectContext | undefined;
 
-  skia.Surface.MakeOffscreen = (width, height) => {
-    context ??= createGpuContext(canvasKit);
+  function createOffscreenSurface(width: number, height: number): SkSurface | null {
+    context ??= createGpuContext(canvasKit, document.createElement('canvas')).context;
     const renderTarget = canvasKit.MakeRenderTarget(context, width, height);
     if (renderTarget === null) return null;
 
@@ -29,5 +24,7 @@ export function installOffscreenSurfaces(skia: SkiaApi, canvasKit: CanvasKit): v
       return createImageFromBytes(skia, bytes, info, 'rgba');
     };
     return surface;
-  };
+  }
+
+  skia.Surface.MakeOffscreen = createOffscreenSurface;
 }

@@ -3,10 +3,10 @@ import type { CanvasKit } from 'canvaskit-wasm';
 
 import { CAPTION_FONT_ASSETS } from '@/assets/fonts';
 import { FALLBACK_FONTS } from '@/dev/shared/fallbackFonts';
-import { createFontProvider } from '@/services/fontProvider';
 import { INERT_SERVICES } from '@/dev/shared/inertServices';
 import { createInlinePixelWorker } from '@/dev/shared/pixelWorker';
 import { createSkiaApi } from '@/dev/shared/skia';
+import { createFontProvider } from '@/services/fontProvider';
 import type { Services } from '@/services/interfaces';
 
 import { fetchBytes, getAssetUrl, getVendorUrl } from './assets';

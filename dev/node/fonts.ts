@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
-import { createFontProvider } from '@/services/fontProvider';
 import type { SkiaApi } from '@/render/skia';
+import { createFontProvider } from '@/services/fontProvider';
 
 import { CAPTION_FONT_DIRECTORY } from './paths';
 

@@ -1,7 +1,7 @@
 import type { Size } from '@/core/geometry/types';
 
 /** Each radius of the ellipse, as a fraction of the image's side. */
-export const ELLIPSE_RADIUS_RATIO = 0.3;
+const ELLIPSE_RADIUS_RATIO = 0.3;
 
 export function createEllipseAlpha({ width, height }: Size): Uint8Array {
   return new Uint8Array(width * height).map((_, index) => {

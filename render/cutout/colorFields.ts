@@ -3,6 +3,7 @@
 import type { SkCanvas, SkImage, SkRuntimeEffect } from '@shopify/react-native-skia';
 
 import { createRectFromSize, getLongEdge } from '@/core/geometry/rect';
+import { BLUR_EXTENT_IN_SIGMAS } from '@/core/geometry/subject';
 import type { Rect, Size } from '@/core/geometry/types';
 import { getSampledArea, sampleMaskRect } from '@/core/mask/bitmap';
 import { convertRectToImage } from '@/core/mask/pixelRect';
@@ -20,7 +21,7 @@ const MIN_SAMPLE_STEP = 2;
 /** In samples. */
 const WIDE_BLUR_SIGMA = 4;
 const NARROW_BLUR_SIGMA = 1;
-const BLUR_RADIUS = 3 * (WIDE_BLUR_SIGMA + NARROW_BLUR_SIGMA);
+const BLUR_RADIUS = BLUR_EXTENT_IN_SIGMAS * (WIDE_BLUR_SIGMA + NARROW_BLUR_SIGMA);
 
 /** Local mean colors on both sides of the mask's edge. Their alpha is the weight of each mean. */
 export interface ColorFields {

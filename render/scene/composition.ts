@@ -2,13 +2,13 @@
 
 import type { EditDoc } from '@/core/editDoc';
 import type { Composition } from '@/core/framing';
-import { createRectFromSize, getRectCorners } from '@/core/geometry/rect';
+import { getSubjectHull } from '@/core/geometry/subject';
 
 import type { SkiaApi } from '../skia';
 import { measureLayers } from './drawLayer';
 import type { SceneImages, SceneResources } from './types';
 
-/** Measures what Fit, Trim and the export presets need. An empty cutout counts as the whole photo. */
+/** Measures what Fit, Trim and the export presets need. */
 export function measureComposition(
   skia: SkiaApi,
   resources: SceneResources,
@@ -18,7 +18,7 @@ export function measureComposition(
   return {
     doc,
     sourceSize,
-    hull: subjectBounds ?? getRectCorners(createRectFromSize(sourceSize)),
+    hull: getSubjectHull(subjectBounds, sourceSize),
     layerSizes: measureLayers(skia, resources, doc.layers),
   };
 }

@@ -50,7 +50,7 @@ function drawAdjustedImage(
 }
 
 /** Draws the photo or its cutout in source space, from the detail images where they exist. */
-export function drawSubjectImage(
+function drawSubjectImage(
   context: DrawContext,
   imageKey: 'source' | 'cutout',
   blendMode: BlendMode,

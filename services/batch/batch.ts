@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { imageFormatSchema } from '@/core/settings';
 
 import type { DraftListItem } from '../drafts/types';
+import { PHOTO_IMPORT_FAILURE_REASONS } from '../import/errors';
 
 export const MAX_BATCH_SIZE = 100;
 const MAX_CRASH_COUNT = 2;
@@ -22,7 +23,7 @@ const batchItemSchema = z.object({
     'ready',
     'skipped',
   ]),
-  importFailureReason: z.enum(['unreadable', 'tooManyPixels', 'fileTooLarge']).nullable(),
+  importFailureReason: z.enum(PHOTO_IMPORT_FAILURE_REASONS).nullable(),
   exportStatus: z.enum(['none', 'pending', 'saved', 'failed']),
   wasDownscaled: z.boolean(),
   crashCount: z.int(),
@@ -92,12 +93,12 @@ export function createBatchItem(fields: Pick<BatchItem, 'id' | 'fileName' | 'dra
 
 /** Returns the earliest phase that has pending items, or null when no work is left. */
 export function getPhaseProgress({ items }: Batch): PhaseProgress | null {
-  const current = PHASES.find(({ awaitsStep }) => items.some(awaitsStep));
-  if (current === undefined) return null;
+  const pendingPhase = PHASES.find(({ awaitsStep }) => items.some(awaitsStep));
+  if (pendingPhase === undefined) return null;
   return {
-    phase: current.phase,
-    pendingItems: items.filter(current.awaitsStep),
-    totalCount: items.filter(current.includesItem).length,
+    phase: pendingPhase.phase,
+    pendingItems: items.filter(pendingPhase.awaitsStep),
+    totalCount: items.filter(pendingPhase.includesItem).length,
   };
 }
 

@@ -1,11 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { getVisibleBackgroundPath } from '@/core/editDoc';
 import type { ExportPreset, ExportTarget } from '@/core/export/types';
 import { applyStylePreset, type StyleSubject } from '@/core/stylePreset';
 
 import type { AppServices } from '../appServices';
 import { resolveDraftPath } from '../drafts/paths';
-import { getVisibleBackgroundPath } from '../editor/draftContext';
 import type { DraftContent, EditorSession } from '../editor/types';
 import { saveToGallery } from '../export/exportImage';
 import { decodeImage } from '../mask/subjectImages';

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppStateMonitor, AppStatus, Haptics, KeepAwake, ShareSheet } from '../interfaces';
-
+import { ignoreError } from '../tasks';
 import { getFileUri } from './fileUri';
 
 const KEEP_AWAKE_TAG = 'cutleaf';
@@ -42,8 +42,7 @@ export const keepAwake: KeepAwake = {
 
 export const haptics: Haptics = {
   playFeedback(kind) {
-    FEEDBACK_PLAYERS[kind]().catch(() => {
-      // Feedback is optional, so a device that cannot play it is not an error.
-    });
+    // Feedback is optional, so a device that cannot play it is not an error.
+    FEEDBACK_PLAYERS[kind]().catch(ignoreError);
   },
 };

@@ -1,4 +1,4 @@
-import type { EditDoc } from '@/core/editDoc';
+import { getVisibleBackgroundPath } from '@/core/editDoc';
 import { getMaskEdits } from '@/core/history/history';
 import { appendMaskEntry, type WorkingDraft } from '@/core/history/workingDraft';
 import type { Mask } from '@/core/mask/types';
@@ -55,8 +55,4 @@ export function createDraftContext(services: Services, repository: DraftReposito
   }
 
   return { repository, images, masks, applyEdit, applyMask, readContent };
-}
-
-export function getVisibleBackgroundPath({ background }: EditDoc): string | null {
-  return background.kind === 'image' ? background.imagePath : null;
 }

@@ -8,11 +8,11 @@ import { disposeEffectImages, renderEffectImages } from '@/render/scene/effectIm
 import type { EffectRequirements } from '@/render/scene/types';
 
 import type { PixelWorker } from '../interfaces';
+import { findSubjectBounds } from '../mask/subjectBounds';
 import {
   createSubjectImages,
   disposeSubjectImages,
   downscaleImage,
-  findSubjectBounds,
   updateSubjectImages,
 } from '../mask/subjectImages';
 import type { DraftImages } from './draftImages';

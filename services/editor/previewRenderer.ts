@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getVisibleBackgroundPath } from '@/core/editDoc';
 import { createRectFromSize, getLongEdge } from '@/core/geometry/rect';
 import type { DetailRegion } from '@/core/geometry/viewport';
 import { getLastEntryId, getMaskEdits } from '@/core/history/history';
@@ -10,7 +11,7 @@ import type { EffectRequirements } from '@/render/scene/types';
 
 import type { EditingServices } from '../appServices';
 import { coalesceRuns, ignoreError } from '../tasks';
-import { getVisibleBackgroundPath, type DraftContext } from './draftContext';
+import type { DraftContext } from './draftContext';
 import { createPartRenderer } from './partRenderer';
 import {
   createPreview,

@@ -15,9 +15,9 @@ import type { EffectImages, SceneImages } from '@/render/scene/types';
 
 import type { EditingServices } from '../appServices';
 import type { DraftContent } from '../editor/types';
+import { runInForeground } from '../foreground';
 import { findSubjectBounds } from '../mask/subjectBounds';
 import { createSubjectImages, disposeSubjectImages } from '../mask/subjectImages';
-import { runInForeground } from '../foreground';
 
 /** Plans the export of `content`, and returns the plan with the file that Skia encoded. */
 export async function renderExport(

@@ -30,8 +30,6 @@ import { getImageSize } from '@/render/image';
 import type { PixelWorker } from '../interfaces';
 import type { MaskedSource } from './subjectBounds';
 
-export { findSubjectBounds } from './subjectBounds';
-
 interface CreateSubjectImagesRequest extends MaskedSource {
   /** The result's `sourceRect` is this rect rounded outward to whole pixels inside the source. */
   sourceRect: Rect;

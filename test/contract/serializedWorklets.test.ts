@@ -18,10 +18,10 @@ import {
   paintStrokes,
   removeMaskRegion,
 } from '@/services/mask/maskOperations';
+import { findSubjectBounds } from '@/services/mask/subjectBounds';
 import {
   createSubjectImages,
   decodeImage,
-  findSubjectBounds,
   updateSubjectImages,
 } from '@/services/mask/subjectImages';
 import { createModelSegmenter } from '@/services/segmentation/modelSegmenter';

@@ -1,8 +1,7 @@
 import type { FilterPreset } from '@/core/catalog';
+import { createColorMatrix } from '@/core/colorMatrix';
 
 type Rgb = readonly [red: number, green: number, blue: number];
-
-const REC_709_LUMA: Rgb = [0.2126, 0.7152, 0.0722];
 
 /** Applied in order: saturation, contrast around mid-gray, then the output range. */
 interface ColorGrade {
@@ -16,17 +15,12 @@ interface ColorGrade {
 }
 
 function createFilter(id: string, label: string, grade: ColorGrade): FilterPreset {
-  const { saturation = 1, lumaWeights = REC_709_LUMA, contrast = 1 } = grade;
+  const { saturation = 1, lumaWeights, contrast = 1 } = grade;
   const { shadows = [0, 0, 0], highlights = [1, 1, 1] } = grade;
-  const colorRows = shadows.flatMap((shadow, outputChannel) => {
-    const range = highlights[outputChannel] - shadow;
-    const coefficients = lumaWeights.map((lumaWeight, inputChannel) => {
-      const identityWeight = inputChannel === outputChannel ? 1 : 0;
-      return range * contrast * (lumaWeight * (1 - saturation) + identityWeight * saturation);
-    });
-    return [...coefficients, 0, shadow + (range * (1 - contrast)) / 2];
-  });
-  return { id, label, colorMatrix: [...colorRows, 0, 0, 0, 1, 0] };
+  const ranges = shadows.map((shadow, channel) => highlights[channel] - shadow);
+  const gains = ranges.map((range) => range * contrast);
+  const offsets = ranges.map((range, channel) => shadows[channel] + (range * (1 - contrast)) / 2);
+  return { id, label, colorMatrix: createColorMatrix({ saturation, lumaWeights, gains, offsets }) };
 }
 
 /** Drafts store each `id`, so it never changes. */

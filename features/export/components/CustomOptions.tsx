@@ -8,7 +8,8 @@ import type { CustomExportTarget } from '@/core/export/types';
 import type { Size } from '@/core/geometry/types';
 
 import { EXPORT_SIZES } from '../config/sizes';
-import { formatPixelSize, SizeCard } from './SizeCard';
+import { formatPixelSize } from '../formatting';
+import { SizeCard } from './SizeCard';
 
 const JPEG_DISABLED_REASON = "JPEG can't be transparent. Add a background to use it.";
 

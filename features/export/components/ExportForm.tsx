@@ -15,11 +15,11 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import { measureComposition } from '@/render/scene/composition';
 import type { EditorSession } from '@/services/editor/types';
 
+import { formatPixelSize } from '../formatting';
 import { useExportActions } from '../hooks/useExportActions';
 import { CustomOptions } from './CustomOptions';
 import { ExportPreview } from './ExportPreview';
 import { PresetPicker } from './PresetPicker';
-import { formatPixelSize } from './SizeCard';
 
 export function ExportForm({ session }: { session: EditorSession }): ReactElement {
   const { skia } = useServices();

@@ -10,13 +10,14 @@ import {
   type ExportPresetRow,
   type PresetCategoryId,
 } from '../config/presets';
-import { formatPixelSize, SizeCard } from './SizeCard';
+import { formatPixelSize } from '../formatting';
+import { SizeCard } from './SizeCard';
 
 interface PresetPickerProps {
   selectedPresetId: string | null;
   onSelect(preset: ExportPresetRow): void;
-  /** Adds a first category that shows `content` instead of presets. */
-  customCategory?: { label: string; content: ReactNode; onOpen(): void };
+  /** The first category, which shows `content` instead of presets. */
+  customCategory: { label: string; content: ReactNode; onOpen(): void };
 }
 
 /** Preset cards under category chips. */
@@ -26,28 +27,25 @@ export function PresetPicker({
   customCategory,
 }: PresetPickerProps): ReactElement {
   const selectedPreset = EXPORT_PRESETS.find(({ id }) => id === selectedPresetId);
-  const firstCategoryId = customCategory === undefined ? PRESET_CATEGORIES[0].id : 'custom';
   const [categoryId, setCategoryId] = useState<PresetCategoryId | 'custom'>(
-    selectedPreset?.categoryId ?? firstCategoryId,
+    selectedPreset?.categoryId ?? 'custom',
   );
 
   function openCustomCategory(): void {
     setCategoryId('custom');
-    customCategory?.onOpen();
+    customCategory.onOpen();
   }
 
   return (
     <View style={styles.picker}>
       <View accessibilityRole="radiogroup" accessibilityLabel="Category" style={styles.categories}>
-        {customCategory !== undefined && (
-          <Chip
-            label={customCategory.label}
-            icon="image"
-            shape="rounded"
-            isSelected={categoryId === 'custom'}
-            onPress={openCustomCategory}
-          />
-        )}
+        <Chip
+          label={customCategory.label}
+          icon="image"
+          shape="rounded"
+          isSelected={categoryId === 'custom'}
+          onPress={openCustomCategory}
+        />
         {PRESET_CATEGORIES.map(({ id, label, icon }) => (
           <Chip
             key={id}
@@ -59,7 +57,7 @@ export function PresetPicker({
           />
         ))}
       </View>
-      {categoryId === 'custom' && customCategory?.content}
+      {categoryId === 'custom' && customCategory.content}
       {EXPORT_PRESETS.filter((preset) => preset.categoryId === categoryId).map((preset) => (
         <SizeCard
           key={preset.id}

@@ -7,7 +7,6 @@ import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
-import type { Size } from '@/core/geometry/types';
 
 interface SizeCardProps {
   label: string;
@@ -15,10 +14,6 @@ interface SizeCardProps {
   icon: IconName;
   isSelected: boolean;
   onPress(): void;
-}
-
-export function formatPixelSize({ width, height }: Size): string {
-  return `${width} × ${height} px`;
 }
 
 export function SizeCard({

@@ -4,7 +4,7 @@ import { getBoundingRect } from '@/core/geometry/rect';
 import { hasSubject } from '@/core/mask/statistics';
 import type { Mask } from '@/core/mask/types';
 import { measureMask, paintStrokes } from '@/services/mask/maskOperations';
-import { findSubjectBounds } from '@/services/mask/subjectImages';
+import { findSubjectBounds } from '@/services/mask/subjectBounds';
 import { createSkiaImage, getMaxDifference } from '@/test/support/images';
 
 import { createDisk, createStroke, createTestMask, pixelWorker, skia } from './support';

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { updateBackground } from '@/core/editDoc';
 import { getGradientLine } from '@/core/geometry/background';
 import { normalizePoint } from '@/core/geometry/point';
 import { getContainedRect } from '@/core/geometry/rect';
@@ -46,10 +47,7 @@ export function GradientView({ stops, view, liveView }: GradientViewProps): Reac
   });
 
   const size = { width, height };
-  const { start, end } = getGradientLine(
-    { ...doc, background: { ...doc.background, gradientAngle } },
-    size,
-  );
+  const { start, end } = getGradientLine(updateBackground(doc, { gradientAngle }), size);
   return (
     <Animated.View style={[styles.container, size, transformStyle]}>
       <LinearGradient
