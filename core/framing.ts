@@ -34,10 +34,10 @@ import type { Point, Rect, Size } from './geometry/types';
 
 export const DEFAULT_FILL = 0.85;
 
-/** A subject this close to the photo's bottom edge, as a fraction of its height, is cut off. */
+/** A subject this close to the photo's bottom edge, as a fraction of its height, touches it. */
 const EDGE_CONTACT_TOLERANCE = 0.005;
 
-/** A doc with the measurements that framing it takes. */
+/** A doc with the measurements that Fit and Trim need. */
 export interface Composition {
   doc: EditDoc;
   sourceSize: Size;
@@ -52,7 +52,7 @@ export interface FitOptions {
   ratio: CropRatio;
   /** Fraction of the output's width or height that the subject spans, whichever is larger. */
   fill: number;
-  /** Aligns a subject that the photo cuts off at the bottom with the bottom of the output. */
+  /** Aligns a subject that touches the photo's bottom edge with the bottom of the output. */
   anchorsCroppedSubject: boolean;
 }
 
@@ -149,8 +149,8 @@ function getFitFrame({ doc, sourceSize, hull }: Composition, options: FitOptions
   );
   const photoBottom = photoRect.y + photoRect.height;
   const bottomGap = photoBottom - (subjectRect.y + subjectRect.height);
-  const isCutOff = bottomGap <= EDGE_CONTACT_TOLERANCE * photoRect.height;
-  return options.anchorsCroppedSubject && isCutOff
+  const touchesBottomEdge = bottomGap <= EDGE_CONTACT_TOLERANCE * photoRect.height;
+  return options.anchorsCroppedSubject && touchesBottomEdge
     ? { ...frame, y: photoBottom - frame.height }
     : frame;
 }

@@ -41,7 +41,7 @@ export function overlapsSource(stroke: Stroke, sourceSize: Size): boolean {
   );
 }
 
-/** The loupe is above `pointer`. Near the top it circles to the side that has more room. */
+/** The loupe is above `pointer`. Near the top edge it moves sideways, toward the canvas center. */
 export function getLoupeCenter(pointer: Point, canvasSize: Size): Point {
   const margin = LOUPE_RADIUS + LOUPE_EDGE_MARGIN;
   const y = clamp(pointer.y - LOUPE_DISTANCE, margin, canvasSize.height - margin);

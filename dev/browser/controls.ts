@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Services } from '@/services/interfaces';
 
-/** A prompt turns `undetermined` into `granted` and `denied` into `blocked`. */
+/** A prompt changes `undetermined` to `granted` and `denied` to `blocked`. */
 const permissionSchema = z
   .enum(['granted', 'undetermined', 'denied', 'blocked'])
   .default('granted');

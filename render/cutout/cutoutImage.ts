@@ -31,8 +31,8 @@ interface CutoutInputs {
  * which keeps the mipmaps of adjacent blocks aligned.
  */
 function getSamplingRadius(sourceRect: Rect, size: Size): number {
-  const reduction = Math.max(sourceRect.width / size.width, sourceRect.height / size.height);
-  return reduction > 1 ? 2 ** (Math.ceil(Math.log2(reduction)) + 1) : 0;
+  const downscaleFactor = Math.max(sourceRect.width / size.width, sourceRect.height / size.height);
+  return downscaleFactor > 1 ? 2 ** (Math.ceil(Math.log2(downscaleFactor)) + 1) : 0;
 }
 
 /** Returns the distance, in source pixels, beyond which a mask value does not affect the cutout. */

@@ -18,7 +18,7 @@ export const MIN_DOWNSCALE_FACTOR = 1.25;
  * A tent filter over every covered pixel. Mipmaps alias stripes whose period is not a power of two.
  * One bilinear sample reads a pair of pixels per axis, weighted by its position between them.
  */
-export const DOWNSCALE_SHADER_SOURCE = `
+export const DOWNSCALE_SKSL = `
 uniform shader image;
 uniform float factor;
 

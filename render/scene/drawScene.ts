@@ -15,7 +15,7 @@ import { drawLayer } from './drawLayer';
 import { drawSubject } from './drawSubject';
 import type { Scene, SceneOptions } from './types';
 
-/** Draws the picture in output space. The canvas, loupe, thumbnails and export all call this. */
+/** Draws `scene` in output space. The canvas, loupe, thumbnails and export all call this. */
 export function drawScene(
   skia: SkiaApi,
   canvas: SkCanvas,

@@ -6,8 +6,8 @@ import type { SceneCatalog } from '@/core/catalog';
 
 import { compileShader } from '../mask/shading';
 import type { SkiaApi } from '../skia';
-import { DOWNSCALE_SHADER_SOURCE } from './downscale';
-import { SHARPNESS_SHADER_SOURCE } from './sharpness';
+import { DOWNSCALE_SKSL } from './downscale';
+import { SHARPNESS_SKSL } from './sharpness';
 import type { SceneResources } from './types';
 
 export function createSceneResources(
@@ -15,7 +15,7 @@ export function createSceneResources(
   catalog: SceneCatalog,
   fontProvider: SkTypefaceFontProvider,
 ): SceneResources {
-  const sharpnessShader = compileShader(skia, SHARPNESS_SHADER_SOURCE);
-  const downscaleShader = compileShader(skia, DOWNSCALE_SHADER_SOURCE);
+  const sharpnessShader = compileShader(skia, SHARPNESS_SKSL);
+  const downscaleShader = compileShader(skia, DOWNSCALE_SKSL);
   return { catalog, fontProvider, sharpnessShader, downscaleShader };
 }

@@ -12,7 +12,7 @@ const MAX_SOFTEN_RADIUS = 0.005;
 const MAX_SHARPEN_GAIN = 2;
 
 /** An unsharp mask over a disk, sampled along a golden-angle spiral. Alpha passes through. */
-export const SHARPNESS_SHADER_SOURCE = `
+export const SHARPNESS_SKSL = `
 uniform shader image;
 uniform shader mipmappedImage;
 uniform float radius;

@@ -24,8 +24,8 @@ export async function applyAvifOrientation(
   const header = await fileStorage.readByteRange(path, 0, HEADER_BYTES);
   if (!AVIF_SIGNATURES.includes(decodeAscii(header, 4, 8))) return;
 
-  const counterclockwiseQuarterTurns = readOneByteBox(header, 'irot');
-  if (counterclockwiseQuarterTurns) context.rotate(-90 * counterclockwiseQuarterTurns);
+  const counterclockwiseRightAngleCount = readOneByteBox(header, 'irot');
+  if (counterclockwiseRightAngleCount) context.rotate(-90 * counterclockwiseRightAngleCount);
 
   const mirrorAxis = readOneByteBox(header, 'imir');
   if (mirrorAxis !== null) context.flip(mirrorAxis === 0 ? FlipType.Vertical : FlipType.Horizontal);

@@ -20,7 +20,7 @@ function formatDate(date: Date): string {
   return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}, ${time.join(':')}`;
 }
 
-/** Returns the base name of `fileName` if a person chose it, and otherwise the creation date. */
+/** Returns the base name of `fileName` or, when that name is generated, the creation date. */
 export function createDraftTitle(fileName: string | null, createdAt: number): string {
   const baseName = (fileName ?? '').replace(IMAGE_EXTENSION_PATTERN, '').trim();
   if (GENERATED_NAME_PATTERNS.some((pattern) => pattern.test(baseName))) {

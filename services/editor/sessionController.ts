@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { hasMask } from '@/core/history/history';
 
@@ -7,10 +7,10 @@ import type { EditingServices } from '../appServices';
 import type { DraftRepository } from '../drafts/draftRepository';
 import { coalesceRuns, ignoreError } from '../tasks';
 import { createAutosave } from './autosave';
-import { createBackgroundRemoval } from './backgroundRemoval';
 import { createDraftContext, type DraftContext } from './draftContext';
 import { createEditCommands } from './editCommands';
 import { createPreviewRenderer, type PreviewRenderer } from './previewRenderer';
+import { createSegmentationCommands } from './segmentationCommands';
 import { updateThumbnail } from './thumbnail';
 import type { EditorSession, EditorSnapshot } from './types';
 
@@ -32,7 +32,10 @@ function assembleController(
 ): SessionController {
   const { repository, images, masks } = context;
   const { waitForPendingEdits, ...editCommands } = createEditCommands(services, context);
-  const { removalStore, ...removal } = createBackgroundRemoval(services, context);
+  const { segmentationStore, ...segmentationCommands } = createSegmentationCommands(
+    services,
+    context,
+  );
   // An outdated thumbnail loses no work, and the next save retries it.
   const refreshThumbnail = coalesceRuns(() =>
     updateThumbnail(services.pixelWorker, repository, renderer).catch(ignoreError),
@@ -41,7 +44,7 @@ function assembleController(
 
   function createSnapshot(): EditorSnapshot {
     const { id, title, state, sourceSize, doc, history } = repository.draftStore.getState();
-    const { request, smallSubject } = removalStore.getState();
+    const { request, smallSubject } = segmentationStore.getState();
     return {
       draftId: id,
       title,
@@ -66,7 +69,7 @@ function assembleController(
   }
 
   repository.draftStore.subscribe(publishSnapshot);
-  removalStore.subscribe(publishSnapshot);
+  segmentationStore.subscribe(publishSnapshot);
   autosave.saveStore.subscribe(publishSnapshot);
   renderer.previewStore.subscribe(publishSnapshot);
 
@@ -92,9 +95,9 @@ function assembleController(
       getSnapshot: snapshotStore.getState,
       subscribe: (listener) => snapshotStore.subscribe((snapshot) => listener(snapshot)),
       ...editCommands,
-      ...removal,
+      ...segmentationCommands,
       async removeBackground() {
-        const result = await removal.removeBackground();
+        const result = await segmentationCommands.removeBackground();
         if (result.status === 'succeeded') await renderer.waitUntilIdle().catch(ignoreError);
         return result;
       },
@@ -114,7 +117,7 @@ function assembleController(
     async dispose() {
       unsubscribeFromAppState();
       autosave.dispose();
-      removal.cancelSegmentation();
+      segmentationCommands.cancelSegmentation();
       await Promise.all([repository.close(), waitForPendingEdits(), renderer.dispose()]);
       await images.dispose();
     },

@@ -43,7 +43,7 @@ export function BatchGrid({ header }: { header: ReactElement }): ReactElement {
       );
     }
     const content = getDraftTileContent(draft);
-    // A cutout is reviewed whole.
+    // `cover` would clip parts of the cutout that the user has to review.
     const thumbnailFit = content.badgeId === 'cutout' ? 'contain' : 'cover';
     return (
       <Tile

@@ -3,7 +3,7 @@ import type { IconName } from '@/components/Icon';
 export interface ExportSize {
   label: string;
   icon: IconName;
-  /** A ceiling: a smaller picture is not upscaled. */
+  /** Null keeps the original size. A smaller output is not upscaled. */
   maxLongEdge: number | null;
 }
 

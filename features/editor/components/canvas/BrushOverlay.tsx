@@ -78,8 +78,8 @@ export function BrushOverlay({ canvasState, canvasSize }: BrushOverlayProps): Re
   );
 
   const paintingPointer = useDerivedValue(() => {
-    const current = gesture.get();
-    return current?.action.kind === 'paint' ? current.pointers[0] : null;
+    const activeGesture = gesture.get();
+    return activeGesture?.action.kind === 'paint' ? activeGesture.pointers[0] : null;
   });
   const cursorPosition = useDerivedValue(
     () => paintingPointer.get() ?? (previewBrushSize.get() === null ? null : center),

@@ -31,10 +31,10 @@ export const SceneCanvas = memo(function SceneCanvas({
     return mode === 'brush' && brush.mode === 'restore' ? REMOVED_AREA_OPACITY : 0;
   });
 
-  const painting = useDerivedValue(() => {
-    const current = gesture.get();
-    return current?.action.kind === 'paint'
-      ? { stroke: current.action.stroke, pointer: current.pointers[0] }
+  const brushInput = useDerivedValue(() => {
+    const activeGesture = gesture.get();
+    return activeGesture?.action.kind === 'paint'
+      ? { stroke: activeGesture.action.stroke, pointer: activeGesture.pointers[0] }
       : null;
   });
 
@@ -42,9 +42,9 @@ export const SceneCanvas = memo(function SceneCanvas({
     recordPicture(skia, view.get().canvasSize, (canvas) => {
       const images = previewImages.get();
       if (images === null) return;
-      const live = painting.get();
+      const currentBrushInput = brushInput.get();
       const pendingStrokes = [...images.pendingStrokes, ...releasedStrokes.get()];
-      if (live !== null) pendingStrokes.push(live.stroke);
+      if (currentBrushInput !== null) pendingStrokes.push(currentBrushInput.stroke);
       drawEditorCanvas(skia, canvas, {
         view: view.get(),
         images: { ...images, pendingStrokes },
@@ -52,7 +52,7 @@ export const SceneCanvas = memo(function SceneCanvas({
         pixelRatio,
         surroundColor: SURROUND_COLOR,
         originalOpacity: originalOpacity.get(),
-        loupeTarget: live?.pointer ?? null,
+        loupeTarget: currentBrushInput?.pointer ?? null,
       });
     }),
   );

@@ -66,7 +66,7 @@ function AdjustmentButton({
 
 export function AdjustPanel(): ReactElement {
   const adjust = useEditorState((state) => state.doc.adjust);
-  const [selected, setSelected] = useState(ADJUSTMENTS[0]);
+  const [selectedAdjustment, setSelectedAdjustment] = useState(ADJUSTMENTS[0]);
   return (
     <PanelSection>
       <View style={styles.row}>
@@ -75,19 +75,22 @@ export function AdjustPanel(): ReactElement {
             key={adjustment.id}
             adjustment={adjustment}
             value={adjust[adjustment.id]}
-            isSelected={adjustment === selected}
-            onPress={() => setSelected(adjustment)}
+            isSelected={adjustment === selectedAdjustment}
+            onPress={() => setSelectedAdjustment(adjustment)}
           />
         ))}
       </View>
       <DocSlider
-        key={selected.id}
-        label={selected.label}
-        value={adjust[selected.id]}
+        key={selectedAdjustment.id}
+        label={selectedAdjustment.label}
+        value={adjust[selectedAdjustment.id]}
         minimumValue={-100}
         resetValue={0}
         isCompact={false}
-        applyValue={(doc, value) => ({ ...doc, adjust: { ...doc.adjust, [selected.id]: value } })}
+        applyValue={(doc, value) => ({
+          ...doc,
+          adjust: { ...doc.adjust, [selectedAdjustment.id]: value },
+        })}
       />
     </PanelSection>
   );

@@ -19,21 +19,21 @@ import { PanelSection } from '../controls/PanelSection';
 import { ScrollRow } from '../controls/ScrollRow';
 import { useEditor, useEditorState } from '../EditorProvider';
 
-const OPTIONS = [{ id: null, label: 'None' }, ...FILTERS];
+const FILTER_OPTIONS = [{ id: null, label: 'None' }, ...FILTERS];
 const THUMBNAIL_LENGTH = 60;
 const THUMBNAIL_MARGIN = 6;
-const SELECTED_GROWTH = 1.5;
+const SELECTED_OUTSET = 1.5;
 const CELL_LENGTH = THUMBNAIL_LENGTH + 2 * THUMBNAIL_MARGIN;
-const STRIP_SIZE = { width: OPTIONS.length * CELL_LENGTH, height: CELL_LENGTH };
+const STRIP_SIZE = { width: FILTER_OPTIONS.length * CELL_LENGTH, height: CELL_LENGTH };
 const THUMBNAIL_BACKGROUND = COLORS.surfaceMuted;
 
 function layOutThumbnails(selectedPresetId: string | null): FilterThumbnail[] {
-  return OPTIONS.map(({ id }, index) => {
+  return FILTER_OPTIONS.map(({ id }, index) => {
     const cellRect = { x: index * CELL_LENGTH, y: 0, width: CELL_LENGTH, height: CELL_LENGTH };
-    const growth = id === selectedPresetId ? SELECTED_GROWTH : 0;
+    const outset = id === selectedPresetId ? SELECTED_OUTSET : 0;
     return {
       presetId: id,
-      rect: inflateRect(cellRect, growth - THUMBNAIL_MARGIN),
+      rect: inflateRect(cellRect, outset - THUMBNAIL_MARGIN),
       backgroundColor: THUMBNAIL_BACKGROUND,
     };
   });
@@ -82,7 +82,7 @@ export function FiltersPanel(): ReactElement {
       <ScrollRow>
         <View style={styles.options}>
           <ThumbnailStrip />
-          {OPTIONS.map(({ id, label }) => (
+          {FILTER_OPTIONS.map(({ id, label }) => (
             <Touchable
               key={label}
               accessibilityRole="radio"

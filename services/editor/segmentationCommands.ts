@@ -18,29 +18,32 @@ interface Segmentation {
   statistics: MaskStatistics;
 }
 
-interface RemovalState {
+interface SegmentationState {
   request: { abortController: AbortController; result: Promise<SegmentationResult> } | null;
   /** A result under the 1% threshold that the user may still accept. */
   smallSubject: Segmentation | null;
 }
 
-export interface BackgroundRemoval extends Pick<
+export interface SegmentationCommands extends Pick<
   EditorSession,
   'removeBackground' | 'cancelSegmentation' | 'acceptSmallSubject'
 > {
-  removalStore: StoreApi<RemovalState>;
+  segmentationStore: StoreApi<SegmentationState>;
 }
 
-export function createBackgroundRemoval(
+export function createSegmentationCommands(
   { files, pixelWorker, segmenter }: EditingServices,
   { repository: { draftStore }, applyMask }: DraftContext,
-): BackgroundRemoval {
+): SegmentationCommands {
   const { id: draftId, sourcePath, sourceSize } = draftStore.getState();
-  const removalStore = createStore<RemovalState>(() => ({ request: null, smallSubject: null }));
+  const segmentationStore = createStore<SegmentationState>(() => ({
+    request: null,
+    smallSubject: null,
+  }));
 
   draftStore.subscribe(({ state }) => {
-    if (state !== 'failed' && removalStore.getState().smallSubject !== null) {
-      removalStore.setState({ smallSubject: null });
+    if (state !== 'failed' && segmentationStore.getState().smallSubject !== null) {
+      segmentationStore.setState({ smallSubject: null });
     }
   });
 
@@ -71,34 +74,34 @@ export function createBackgroundRemoval(
     if (signal.aborted) return { status: 'cancelled' };
     if (segmentation !== null && hasSubject(segmentation.statistics)) {
       applySegmentation(segmentation);
-      removalStore.setState({ request: null });
+      segmentationStore.setState({ request: null });
       return { status: 'succeeded', isLowConfidence: segmentation.statistics.isLowConfidence };
     }
     const isEmpty = segmentation === null || segmentation.statistics.subjectFraction === 0;
     setStoredState('failed');
-    removalStore.setState({ request: null, smallSubject: isEmpty ? null : segmentation });
+    segmentationStore.setState({ request: null, smallSubject: isEmpty ? null : segmentation });
     return { status: 'failed' };
   }
 
   return {
-    removalStore,
+    segmentationStore,
     removeBackground() {
-      const { request } = removalStore.getState();
+      const { request } = segmentationStore.getState();
       if (request !== null) return request.result;
       const abortController = new AbortController();
       const result = runRequest(abortController.signal);
-      removalStore.setState({ request: { abortController, result }, smallSubject: null });
+      segmentationStore.setState({ request: { abortController, result }, smallSubject: null });
       setStoredState(deriveState(draftStore.getState().history));
       return result;
     },
     cancelSegmentation() {
-      const { request } = removalStore.getState();
+      const { request } = segmentationStore.getState();
       if (request === null) return;
       request.abortController.abort();
-      removalStore.setState({ request: null });
+      segmentationStore.setState({ request: null });
     },
     acceptSmallSubject() {
-      const { smallSubject } = removalStore.getState();
+      const { smallSubject } = segmentationStore.getState();
       if (smallSubject !== null) applySegmentation(smallSubject);
     },
   };
