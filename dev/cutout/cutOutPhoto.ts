@@ -4,24 +4,16 @@ import { DEFAULT_DOC } from '@/core/editDoc';
 import type { ExportTarget } from '@/core/export/types';
 import { hasSubject } from '@/core/mask/statistics';
 import type { Mask, MaskStatistics } from '@/core/mask/types';
-import { createNodeServices, type NodeServicesOptions } from '@/dev/node/services';
-import { SCENE_CATALOG } from '@/features/editor/config/sceneCatalog';
-import { createAppServices, type EditingServices } from '@/services/appServices';
+import type { EditingServices } from '@/services/appServices';
 import { exportImage } from '@/services/export/exportImage';
 import { assertFileSizeWithinLimit, importPhoto } from '@/services/import/importPhoto';
 import type { StoragePath } from '@/services/interfaces';
 import { decodeMask, measureMask } from '@/services/mask/maskOperations';
 import { decodeImage } from '@/services/mask/subjectImages';
-import { createModelSegmenter } from '@/services/segmentation/modelSegmenter';
 
 const ORIGINAL_SIZE_PNG: ExportTarget = { kind: 'custom', format: 'png', maxLongEdge: null };
 
 export class NoSubjectError extends Error {}
-
-export async function createCutoutServices(options: NodeServicesOptions): Promise<EditingServices> {
-  const services = await createNodeServices(options);
-  return createAppServices(services, createModelSegmenter(services), SCENE_CATALOG);
-}
 
 async function segmentSource(
   { files, pixelWorker, segmenter }: EditingServices,

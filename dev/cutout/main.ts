@@ -3,9 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@/core/imageFile/limits';
+import { createNodeAppServices } from '@/dev/node/appServices';
 import { PhotoImportError, type PhotoImportFailureReason } from '@/services/import/errors';
 
-import { createCutoutServices, cutOutPhoto, NoSubjectError } from './cutOutPhoto';
+import { cutOutPhoto, NoSubjectError } from './cutOutPhoto';
 import { createJobs, type CutoutJob } from './jobs';
 
 const USAGE = 'Usage: npm run cutout -- <input_path> <output_directory>';
@@ -36,7 +37,7 @@ function createTemporaryDirectory(): string {
 
 /** Resolves to the number of cutouts written. */
 async function runJobs(jobs: CutoutJob[]): Promise<number> {
-  const services = await createCutoutServices({ rootDirectory: createTemporaryDirectory() });
+  const services = await createNodeAppServices({ rootDirectory: createTemporaryDirectory() });
   let successCount = 0;
   for (const [index, { inputPath, outputPath }] of jobs.entries()) {
     const label = `[${index + 1}/${jobs.length}] ${path.basename(inputPath)}`;

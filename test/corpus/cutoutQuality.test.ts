@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { computeBand, scoreMask, SCORING_LONG_EDGE } from '@/bench/cutout/metrics';
+import { EVALUATION_PHOTO_DIRECTORY } from '@/bench/cutout/paths';
 import {
   listLargePhotos,
   listPhotos,
@@ -16,17 +17,16 @@ import {
 import { measureEdgeErrors } from '@/bench/edges';
 import { getMean, getMedian } from '@/bench/timing';
 import { limitLongEdge } from '@/core/geometry/rect';
-import { createCutoutServices, cutOutPhoto, NoSubjectError } from '@/dev/cutout/cutOutPhoto';
-import { REPOSITORY_DIRECTORY } from '@/dev/node/paths';
+import { cutOutPhoto, NoSubjectError } from '@/dev/cutout/cutOutPhoto';
+import { createNodeAppServices } from '@/dev/node/appServices';
 
-const PHOTO_DIRECTORY = path.resolve(REPOSITORY_DIRECTORY, '../shared/photos');
 /** `npm run bench` scores every photo; these tests take every eighth. */
 const isSampled = (_: Photo, index: number) => index % 8 === 0;
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'cutleaf-test-'));
-const services = await createCutoutServices({ rootDirectory, threadCount: 1 });
+const services = await createNodeAppServices({ rootDirectory, threadCount: 1 });
 const session = await services.modelRuntime.loadModel();
-const photos = (await listPhotos(PHOTO_DIRECTORY)).filter(isSampled);
+const photos = (await listPhotos(EVALUATION_PHOTO_DIRECTORY)).filter(isSampled);
 
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
@@ -84,26 +84,30 @@ describe('cutouts of real photos', () => {
 
 describe('the Segmenter', () => {
   it('has a lower edge error at full size than bilinear upscaling', async () => {
-    const largePhotos = (await listLargePhotos(PHOTO_DIRECTORY)).filter(isSampled);
+    const largePhotos = (await listLargePhotos(EVALUATION_PHOTO_DIRECTORY)).filter(isSampled);
 
     const errors = await mapSequentially(largePhotos, (photo) => measureEdgeErrors(session, photo));
 
     expect(getMean(errors.map(({ guided, bilinear }) => guided - bilinear))).toBeLessThan(0);
   });
 
-  it('levels off in memory over 30 removals in a row', { timeout: 600_000 }, async () => {
-    const { files, segmenter } = services;
-    const [photo] = await listLargePhotos(PHOTO_DIRECTORY);
-    await files.writeFile('data/source.jpg', readFileSync(photo.imagePath));
+  it(
+    'keeps resident memory stable over 30 consecutive segmentations',
+    { timeout: 600_000 },
+    async () => {
+      const { files, segmenter } = services;
+      const [photo] = await listLargePhotos(EVALUATION_PHOTO_DIRECTORY);
+      await files.writeFile('data/source.jpg', readFileSync(photo.imagePath));
 
-    const residentSizes = await mapSequentially(Array.from({ length: 30 }), async () => {
-      await files.deletePath(
-        await segmenter.segment('data/source.jpg', new AbortController().signal),
-      );
-      return process.memoryUsage.rss();
-    });
+      const residentSizes = await mapSequentially(Array.from({ length: 30 }), async () => {
+        await files.deletePath(
+          await segmenter.segment('data/source.jpg', new AbortController().signal),
+        );
+        return process.memoryUsage.rss();
+      });
 
-    const growth = getMedian(residentSizes.slice(20)) / getMedian(residentSizes.slice(5, 15));
-    expect(growth).toBeLessThan(1.1);
-  });
+      const growth = getMedian(residentSizes.slice(20)) / getMedian(residentSizes.slice(5, 15));
+      expect(growth).toBeLessThan(1.1);
+    },
+  );
 });
