@@ -3,14 +3,10 @@ import { join } from 'node:path';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { MODEL_PATH } from '@/dev/node/paths';
 import { FONTS } from '@/features/editor/config/fonts';
 
-import {
-  createTemporaryDirectory,
-  PLATFORMS,
-  PROJECT_DIRECTORY,
-  runExpoCommand,
-} from './support/expoCli';
+import { createTemporaryDirectory, PLATFORMS, runExpoCommand } from './support/expoCli';
 
 const MAX_BYTES_WITHOUT_MODEL = 10_000_000;
 const INTERFACE_FONT_NAMES = [
@@ -58,7 +54,7 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
   });
 
   it('holds the model', () => {
-    const expectedBytes = readFileSync(join(PROJECT_DIRECTORY, 'assets/model/cutleaf.onnx'));
+    const expectedBytes = readFileSync(MODEL_PATH);
 
     const model = metadata.assets.find(({ ext }) => ext === 'onnx')!;
 

@@ -6,13 +6,10 @@ import { parse as parsePlist } from '@expo/plist/build/parse';
 import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { REPOSITORY_DIRECTORY } from '@/dev/node/paths';
+
 import { listLinkedAndroidDirectories } from './support/autolinking';
-import {
-  createTemporaryDirectory,
-  getPackagePath,
-  PROJECT_DIRECTORY,
-  runExpoCommand,
-} from './support/expoCli';
+import { createTemporaryDirectory, getPackagePath, runExpoCommand } from './support/expoCli';
 
 const projectCopy = await createTemporaryDirectory();
 
@@ -51,7 +48,7 @@ async function listPermissions(buildType: 'debug' | 'release') {
 
 beforeAll(async () => {
   for (const name of ['app.json', 'package.json', 'plugins', 'assets/icons']) {
-    await cp(join(PROJECT_DIRECTORY, name), join(projectCopy, name), { recursive: true });
+    await cp(join(REPOSITORY_DIRECTORY, name), join(projectCopy, name), { recursive: true });
   }
   await symlink(getPackagePath('.'), join(projectCopy, 'node_modules'));
   await runExpoCommand('expo', ['prebuild', '--no-install'], projectCopy);
@@ -80,7 +77,7 @@ describe('the Android release build', () => {
     ]);
   });
 
-  it('has backup turned off', async () => {
+  it('has backup disabled', async () => {
     const manifest = await readGeneratedFile('android/app/src/main/AndroidManifest.xml');
 
     expect(manifest).toContain('android:allowBackup="false"');

@@ -103,7 +103,8 @@ describe('importing the format samples', () => {
   it('keeps the transparent bottom half of a GIF', async () => {
     const source = await decodeRgbaImage(await importSample('gif-alpha.gif'));
 
-    expect([64, 192].map((y) => getPixel(source, { x: 128, y })[3])).toEqual([255, 0]);
+    expect(getPixel(source, { x: 128, y: 64 })[3]).toBe(255);
+    expect(getPixel(source, { x: 128, y: 192 })[3]).toBe(0);
   });
 
   it.each(['gif-animated.gif', 'webp-animated.webp'])(

@@ -186,6 +186,7 @@ describe('a 33 MP photo', () => {
 
     const image = await decodeRgbaImage(bytes);
     expect([image.width, image.height]).toEqual([4096, 2304]);
-    expect([100, 2200].map((y) => getPixel(image, { x: 3900, y })[3])).toEqual([255, 0]);
+    expect(getPixel(image, { x: 3900, y: 100 })[3]).toBe(255);
+    expect(getPixel(image, { x: 3900, y: 2200 })[3]).toBe(0);
   });
 });

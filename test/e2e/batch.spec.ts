@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { getBoundingRect, getLongEdge, getRectCenter } from '@/core/geometry/rect';
-import type { Point } from '@/core/geometry/types';
+import { getLongEdge, getRectCenter } from '@/core/geometry/rect';
 import { getSamplePhotoPath } from '@/dev/node/paths';
-import { getPixel, type RgbaImage } from '@/test/support/images';
+import { findPixelBounds, getPixel, type RgbaImage } from '@/test/support/images';
 
 import { PHONE_CONTEXT_OPTIONS } from './support/browser';
 import { expect, test } from './support/fixtures';
@@ -29,15 +28,7 @@ const BOTTLE_SVG = `
   </svg>`;
 
 function findSubjectRect(image: RgbaImage) {
-  const corners: Point[] = [];
-  for (let y = 0; y < image.height; y++) {
-    for (let x = 0; x < image.width; x++) {
-      if (255 - Math.min(...getPixel(image, { x, y })) > MIN_SUBJECT_DIFFERENCE) {
-        corners.push({ x, y }, { x: x + 1, y: y + 1 });
-      }
-    }
-  }
-  return getBoundingRect(corners);
+  return findPixelBounds(image, (pixel) => 255 - Math.min(...pixel) > MIN_SUBJECT_DIFFERENCE);
 }
 
 async function exportBatchForAmazon(page: Page) {

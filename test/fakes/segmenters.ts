@@ -3,11 +3,10 @@ import timers from 'node:timers';
 import sharp from 'sharp';
 
 import type { Size } from '@/core/geometry/types';
+import { createEllipseAlpha } from '@/dev/shared/ellipseAlpha';
 import type { FileStorage } from '@/services/interfaces';
 import type { Segmenter } from '@/services/segmentation/types';
 import { createGrayPng } from '@/test/support/images';
-
-import { createEllipseAlpha } from '@/dev/shared/ellipseAlpha';
 
 // Captured at import, so that the delay also elapses under fake timers.
 const { setTimeout } = timers;

@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import sharp, { type Sharp } from 'sharp';
 
+import { getBoundingRect } from '@/core/geometry/rect';
 import type { Point, Size } from '@/core/geometry/types';
 import { AlphaType, ColorType, type SkiaApi } from '@/render/skia';
 
@@ -100,4 +101,19 @@ export function getMaxDifference(actual: ArrayLike<number>, expected: ArrayLike<
     maxDifference = Math.max(maxDifference, Math.abs(actual[index] - expected[index]));
   }
   return maxDifference;
+}
+
+export function findPixels(image: RgbaImage, predicate: (pixel: Rgba) => boolean) {
+  const points: Point[] = [];
+  for (let y = 0; y < image.height; y++) {
+    for (let x = 0; x < image.width; x++) {
+      if (predicate(getPixel(image, { x, y }))) points.push({ x, y });
+    }
+  }
+  return points;
+}
+
+export function findPixelBounds(image: RgbaImage, predicate: (pixel: Rgba) => boolean) {
+  const rect = getBoundingRect(findPixels(image, predicate));
+  return { ...rect, width: rect.width + 1, height: rect.height + 1 };
 }

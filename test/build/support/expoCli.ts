@@ -2,16 +2,16 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 import { afterAll } from 'vitest';
 
-export const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
+import { NODE_MODULES_DIRECTORY, REPOSITORY_DIRECTORY } from '@/dev/node/paths';
+
 export const PLATFORMS = ['android', 'ios'] as const;
 
 export function getPackagePath(relativePath: string) {
-  return join(PROJECT_DIRECTORY, 'node_modules', relativePath);
+  return join(NODE_MODULES_DIRECTORY, relativePath);
 }
 
 /** The directory is deleted after the last test of the calling file. */
@@ -25,7 +25,7 @@ export async function createTemporaryDirectory() {
 export async function runExpoCommand(
   command: string,
   commandArguments: string[],
-  workingDirectory = PROJECT_DIRECTORY,
+  workingDirectory = REPOSITORY_DIRECTORY,
 ) {
   const { stdout } = await promisify(execFile)(
     getPackagePath(`.bin/${command}`),

@@ -24,7 +24,7 @@ const SAMPLES = [
   { name: 'cup', subjectPoint: { x: 0.48, y: 0.4 }, backgroundPoint: { x: 0.9, y: 0.1 } },
 ] as const;
 
-async function expectCheckerboardAfterRemoval(
+async function expectCheckerboardAfterSegmentation(
   page: Page,
   editor: EditorPage,
   sample: (typeof SAMPLES)[number],
@@ -58,7 +58,7 @@ test('1. Empty start', async ({ page, editor }) => {
 
 for (const sample of SAMPLES) {
   test(`2. Automatic removal: ${sample.name}`, async ({ page, editor }) => {
-    await expectCheckerboardAfterRemoval(page, editor, sample);
+    await expectCheckerboardAfterSegmentation(page, editor, sample);
   });
 
   test(`3. Works with no network: ${sample.name}`, async ({
@@ -73,7 +73,7 @@ for (const sample of SAMPLES) {
       (route) => route.abort('internetdisconnected'),
     );
 
-    await expectCheckerboardAfterRemoval(page, editor, sample);
+    await expectCheckerboardAfterSegmentation(page, editor, sample);
 
     expect(externalRequests).toEqual([]);
   });

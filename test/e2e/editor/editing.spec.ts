@@ -48,7 +48,8 @@ test('a stroke lands on the pixel under the pointer when rotated and zoomed', as
   await touch.tap(point);
 
   const image = await editor.exportImage();
-  expect([120, 126].map((x) => getPixel(image, { x, y: 120 })[3])).toEqual([0, 255]);
+  expect(getPixel(image, { x: 120, y: 120 })[3]).toBe(0);
+  expect(getPixel(image, { x: 126, y: 120 })[3]).toBe(255);
 });
 
 test('the cursor has the true size of the brush', async ({ page, touch, editor }) => {
@@ -97,7 +98,7 @@ test('an applied crop can be widened again by its edge handle', async ({ page, t
   expect((await editor.exportImage()).width).toBe(350);
 });
 
-test('a filter thumbnail shows the picture with that filter', async ({ page, editor }) => {
+test('a filter thumbnail shows the scene with that filter', async ({ page, editor }) => {
   const { label } = FILTERS[2];
   await editor.startWithPhoto(await createPlainPhoto());
   await editor.selectTool('Filters');
@@ -133,7 +134,7 @@ test('holding Compare shows the original', async ({ page, touch, editor }) => {
   const corner = await editor.getOutputPoint({ x: 0.05, y: 0.05 });
   const button = (await editor.getButton('Compare with original').boundingBox())!;
 
-  await touch.press({ x: button.x + button.width / 2, y: button.y + button.height / 2 });
+  await touch.press(getRectCenter(button));
 
   await expect
     .poll(async () => getPixel(await captureScreenshot(page), corner))

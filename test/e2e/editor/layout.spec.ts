@@ -29,9 +29,8 @@ for (const { width, height, insetTop, insetBottom } of SCREENS) {
       const backButton = await getBounds(editor.getButton('Back'));
       const tool = await getBounds(page.getByRole('tab', { name: 'Brush' }));
 
-      expect(
-        Math.min(backButton.y - insetTop, height - insetBottom - tool.y - tool.height),
-      ).toBeGreaterThanOrEqual(0);
+      expect(backButton.y).toBeGreaterThanOrEqual(insetTop);
+      expect(tool.y + tool.height).toBeLessThanOrEqual(height - insetBottom);
     });
 
     test('every panel fits without scrolling or moving the canvas', async ({ page, editor }) => {
@@ -44,15 +43,17 @@ for (const { width, height, insetTop, insetBottom } of SCREENS) {
         const overflow = await page
           .getByTestId('panel')
           .evaluate((panel) => panel.scrollHeight - panel.clientHeight);
-        expect
-          .soft([overflow, await getBounds(editor.canvas)], label)
-          .toEqual([0, expectedCanvasBounds]);
+        expect.soft(overflow, label).toBe(0);
+        expect.soft(await getBounds(editor.canvas), label).toEqual(expectedCanvasBounds);
       }
     });
   });
 }
 
-test('the removal overlay and a dialog close with reduced motion', async ({ page, editor }) => {
+test('the segmentation overlay and a dialog close with reduced motion', async ({
+  page,
+  editor,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await editor.startWithCutout(await createPlainPhoto());
 

@@ -10,36 +10,15 @@ export async function openApp(page: Page, controls: Partial<PreviewControls> = {
 }
 
 /** Restarts without the `background` event of a normal unload, so the app cannot save first. */
-export async function crashAndReopenApp(
-  page: Page,
-  controls?: Partial<PreviewControls>,
-): Promise<void> {
+export async function crashAndReopenApp(page: Page): Promise<void> {
   await page.evaluate(() =>
     window.addEventListener('visibilitychange', (event) => event.stopPropagation(), {
       capture: true,
     }),
   );
-  await openApp(page, controls);
-}
-
-export async function setControls(page: Page, controls: Partial<PreviewControls>): Promise<void> {
-  await page.evaluate((changes) => Object.assign(window.cutleaf.controls, changes), controls);
+  await openApp(page);
 }
 
 export function getCounters(page: Page): Promise<PreviewCounters> {
   return page.evaluate(() => window.cutleaf.counters);
-}
-
-export async function setAppStatus(page: Page, status: 'active' | 'background'): Promise<void> {
-  await page.evaluate(
-    (value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    status === 'active' ? 'visible' : 'hidden',
-  );
-}
-
-export function pressAndroidBack(page: Page): Promise<void> {
-  return page.keyboard.press('Escape');
 }

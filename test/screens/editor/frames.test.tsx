@@ -101,6 +101,6 @@ describe('a slider frame', () => {
 
     await drawSliderFrames();
 
-    expect(spies.map((spy) => spy.mock.calls.length)).toEqual([0, 0, 0, 0, 0]);
+    for (const spy of spies) expect(spy).not.toHaveBeenCalled();
   });
 });

@@ -55,7 +55,7 @@ describe('Crop', () => {
   });
 });
 
-it('Rotate flips the picture', async () => {
+it('Rotate flips the output', async () => {
   const services = await openEditor('Rotate');
 
   await pressControl('Flip vertical');

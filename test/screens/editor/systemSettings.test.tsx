@@ -60,9 +60,7 @@ describe('at 200% text size', () => {
 
     const hint = within(screen.getByTestId('panel')).getByText(/^One tap/);
 
-    expect([screen.getByTestId('panel').type, hint.props.maxFontSizeMultiplier]).toEqual([
-      'RCTScrollView',
-      undefined,
-    ]);
+    expect(screen.getByTestId('panel').type).toBe('RCTScrollView');
+    expect(hint.props.maxFontSizeMultiplier).toBeUndefined();
   });
 });

@@ -55,9 +55,9 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await act(async () => void fireEvent.press(control));
 }
 
-/** Picks `photo` with New edit, and resolves once the Editor shows it. */
-export async function openNewDraft(services: TestServices, photo?: PhotoFile): Promise<void> {
-  services.picker.queueSelection([photo ?? (await createPhoto())]);
+/** Picks a photo with New edit, and resolves once the Editor shows it. */
+export async function openNewDraft(services: TestServices): Promise<void> {
+  services.picker.queueSelection([await createPhoto()]);
   await pressControl('New edit');
   await waitForEditor();
 }

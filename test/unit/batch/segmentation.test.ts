@@ -19,7 +19,7 @@ async function startSuspendedBatch() {
 }
 
 describe('batch segmentation', () => {
-  it('turns each photo into a draft with a cutout', async () => {
+  it('creates a draft with a cutout for each photo', async () => {
     const app = await startAppWithCutouts();
 
     const states = await Promise.all(

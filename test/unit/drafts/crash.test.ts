@@ -97,7 +97,7 @@ async function* runScriptWithEachWriteLimit() {
 
 beforeEach(installFakeClock);
 
-describe('an edit that is interrupted at each file operation in turn', () => {
+describe('an edit that is interrupted at each file operation', () => {
   it.each(CRASH_FAULTS)('loses at most its last second to a %s', async (fault) => {
     const { files, takeCrashedStorages } = createCrashRecordingStorage(fault);
     const { app, draftId, session } = await startEditor({ files });
@@ -153,7 +153,7 @@ describe('an edit that is interrupted at each file operation in turn', () => {
   });
 });
 
-describe.each(CRASH_FAULTS)('a %s at each file operation in turn', (fault) => {
+describe.each(CRASH_FAULTS)('a %s at each file operation', (fault) => {
   async function expectOnlyWholeDrafts(files: MemoryFileStorage, expectedState: object) {
     const app = await startApp({ files });
     const listedIds = app.getListItems().map((item) => item.id);

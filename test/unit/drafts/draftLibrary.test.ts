@@ -203,7 +203,7 @@ describe.each([
   ['deleteDraft', (library: DraftLibrary, draftId: string) => library.deleteDraft(draftId)],
   ['deleteAllDrafts', (library: DraftLibrary) => library.deleteAllDrafts()],
 ])('%s', (_methodName, deleteDraft) => {
-  it('brings nothing back when it is called during a save', async () => {
+  it('leaves no file when it is called during a save', async () => {
     const { app, draftId, session } = await startEditor();
     const logWrite = createDeferred();
     const { appendText } = app.files;
@@ -223,7 +223,7 @@ describe.each([
     expect(app.getListItems()).toEqual([]);
   });
 
-  it('brings nothing back when it is called during a background import', async () => {
+  it('leaves no file when it is called during a background import', async () => {
     const { app, draftId, session } = await startEditor();
     const backgroundImport = session.setBackgroundImage(await app.pickPhoto());
 

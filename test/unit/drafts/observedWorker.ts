@@ -12,7 +12,7 @@ export function isDisposed(image: SkImage) {
   return (image as SkImage & { ref: { isDeleted(): boolean } }).ref.isDeleted();
 }
 
-/** Records each task, and each Skia image that a task hands to its caller. */
+/** Records each task, and each Skia image that a task returns. */
 export function createObservedWorker(worker: PixelWorker) {
   const taskNames: string[] = [];
   const images: SkImage[] = [];

@@ -71,7 +71,7 @@ describe('a torn last log line that the record names', () => {
     expect(doc.adjust.brightness).toBe(30);
   });
 
-  it('does not bring back a discarded entry whose file is deleted', async () => {
+  it('does not restore a discarded entry whose file is deleted', async () => {
     const { app, files, draftId, findFile } = await storeDraft(async (session) => {
       await session.removeBackground();
       await session.save();
@@ -133,7 +133,7 @@ describe('an interrupted move of the record', () => {
     expect(await restartedApp.listDraftFiles(draftId, 'draft.json')).toEqual(['draft.json']);
   });
 
-  it('is not made fatal by a torn write in the next save', async () => {
+  it('stays recoverable after a torn write in the next save', async () => {
     const { app, files, draftId, storedState, findFile } = await storeDraftWithTwoEdits();
     const session = await app.library.openDraft(draftId);
     const recordPath = await findFile('draft.json');

@@ -1,5 +1,4 @@
-import { cp, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
@@ -9,6 +8,7 @@ import { createNodeFileStorage } from '@/dev/node/fileStorage';
 import { REPOSITORY_DIRECTORY } from '@/dev/node/paths';
 import { resolveDraftPath } from '@/services/drafts/paths';
 import { decodeMask } from '@/services/mask/maskOperations';
+import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 
 import {
   ERASE_STROKE,
@@ -19,15 +19,14 @@ import {
   type TestApp,
 } from './support';
 
-// Never regenerate this fixture: it stands for the drafts that are already on users' phones.
+// Never regenerate this fixture: it represents the drafts that are already on users' phones.
 const FIXTURE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'test/fixtures/draft-v1');
 const FIXTURE_DRAFT_ID = '00000000-0000-4000-8000-000000000001';
 
 let rootDirectory: string;
 
-beforeEach(async () => {
-  rootDirectory = await mkdtemp(path.join(tmpdir(), 'cutleaf-test-'));
-  onTestFinished(() => rm(rootDirectory, { recursive: true }));
+beforeEach(() => {
+  rootDirectory = createTemporaryDirectory();
 });
 
 function startAppAt(directory: string) {

@@ -112,8 +112,10 @@ export async function createApp({ createSegmenter, ...overrides }: AppOptions = 
   const publishedLists: DraftList[] = [];
   library.subscribe((list) => publishedLists.push(list));
 
-  async function pickPhoto(size: Size = SOURCE_SIZE, color = SOURCE_COLOR) {
-    picker.queueSelection([{ bytes: await createPng(size, color), fileName: 'Blue mug.png' }]);
+  async function pickPhoto(size: Size = SOURCE_SIZE) {
+    picker.queueSelection([
+      { bytes: await createPng(size, SOURCE_COLOR), fileName: 'Blue mug.png' },
+    ]);
     const [photo] = await picker.pickPhotos(1);
     return photo;
   }

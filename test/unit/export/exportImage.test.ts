@@ -6,7 +6,7 @@ import type { ExportTarget } from '@/core/export/types';
 import type { ImageFormat } from '@/core/settings';
 import { encodeScene } from '@/render/export/encodeScene';
 import { exportImage, saveToGallery } from '@/services/export/exportImage';
-import { createSkiaImage, getPixel } from '@/test/support/images';
+import { createSkiaImage, findPixels, getPixel } from '@/test/support/images';
 
 import {
   CORNER,
@@ -14,7 +14,6 @@ import {
   createExportServices,
   DISK_CONTENT,
   exportPixels,
-  findPixels,
   PNG_TARGET,
   services,
   SOURCE_SIZE,
@@ -28,7 +27,8 @@ describe('the format', () => {
   it('is PNG without a background, even when JPEG is requested', async () => {
     const image = await exportPixels({}, {}, createTarget('jpeg'));
 
-    expect([image.format, getPixel(image, CORNER)[3]]).toEqual(['png', 0]);
+    expect(image.format).toBe('png');
+    expect(getPixel(image, CORNER)[3]).toBe(0);
   });
 
   it('JPEG fills transparent areas with white', async () => {
@@ -40,7 +40,8 @@ describe('the format', () => {
       createTarget('jpeg'),
     );
 
-    expect([image.format, getPixel(image, CORNER)]).toEqual(['jpeg', [255, 255, 255, 255]]);
+    expect(image.format).toBe('jpeg');
+    expect(getPixel(image, CORNER)).toEqual([255, 255, 255, 255]);
   });
 });
 
@@ -90,7 +91,8 @@ it('renders and encodes a PNG once, at output size', async () => {
 
   await exportImage(exportServices, DISK_CONTENT, createTarget('png', 120));
 
-  expect([createSurface.mock.calls, encodeJpeg.mock.calls]).toEqual([[[120, 90]], []]);
+  expect(createSurface.mock.calls).toEqual([[120, 90]]);
+  expect(encodeJpeg).not.toHaveBeenCalled();
   createSurface.mockRestore();
 });
 

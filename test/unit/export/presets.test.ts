@@ -6,16 +6,9 @@ import { DEFAULT_DOC } from '@/core/editDoc';
 import { createExportPlan } from '@/core/export/plan';
 import { getRectCorners } from '@/core/geometry/rect';
 import { EXPORT_PRESETS } from '@/features/export/config/presets';
-import { createSkiaImage, getPixel } from '@/test/support/images';
+import { createSkiaImage, findPixelBounds, getPixel } from '@/test/support/images';
 
-import {
-  CORNER,
-  createBackground,
-  exportPixels,
-  findPixelBounds,
-  services,
-  SOURCE_SIZE,
-} from '../scene/support';
+import { CORNER, createBackground, exportPixels, services, SOURCE_SIZE } from '../scene/support';
 
 const BLUE_BACKGROUND = { background: createBackground({ kind: 'color', color: '#0000FF' }) };
 
@@ -78,10 +71,8 @@ it('draws a white outline on transparency in the sticker preset', async () => {
   const image = await exportPixels(BLUE_BACKGROUND, {}, createPresetTarget('sticker'));
 
   const besideSubject = { x: image.width / 2 + 51, y: image.height / 2 };
-  expect([getPixel(image, CORNER), getPixel(image, besideSubject)]).toEqual([
-    [0, 0, 0, 0],
-    [255, 255, 255, 255],
-  ]);
+  expect(getPixel(image, CORNER)).toEqual([0, 0, 0, 0]);
+  expect(getPixel(image, besideSubject)).toEqual([255, 255, 255, 255]);
 });
 
 it('lowers the JPEG quality until the file is under the size limit', async () => {

@@ -89,7 +89,7 @@ it('moves the displayed left edge when the photo is rotated', () => {
   expect(getCropRect(doc.crop, SOURCE_SIZE)).toEqual({ x: 0, y: 0, width: 400, height: 200 });
 });
 
-it('turns 4:5 into 5:4 on rotation', () => {
+it('changes 4:5 to 5:4 on rotation', () => {
   const doc = rotateOutput(selectCropRatio(DEFAULT_DOC, SOURCE_SIZE, '4:5'), 90);
 
   expect(getOutputSize(doc, SOURCE_SIZE)).toEqual({ width: 300, height: 240 });

@@ -175,7 +175,7 @@ describe('fitSubject', () => {
     expect(fitInRatio(composition, '1:1').subjectTransform.scale).toBe(0.5);
   });
 
-  it('aligns a subject that the photo truncates with the bottom of the output on request', () => {
+  it('aligns a subject that touches the bottom edge with the bottom of the output on request', () => {
     const sourceSize = { width: 2000, height: 1000 };
     const composition = createComposition(sourceSize, { x: 700, y: 150, width: 600, height: 850 });
 

@@ -3,9 +3,14 @@ import { convertToSharp, createRgbaImage } from '@/test/support/images';
 export const PHOTO_SIZE = { width: 48, height: 32 };
 
 /** The pattern compresses poorly, so pixel data makes up most of each encoded file. */
-export function createPatternImage(size = PHOTO_SIZE) {
+export function createPatternImage() {
   return convertToSharp(
-    createRgbaImage(size, (x, y) => [(x * y * 37) % 256, (x * 91) % 256, (y * y * 53) % 256, 255]),
+    createRgbaImage(PHOTO_SIZE, (x, y) => [
+      (x * y * 37) % 256,
+      (x * 91) % 256,
+      (y * y * 53) % 256,
+      255,
+    ]),
   );
 }
 

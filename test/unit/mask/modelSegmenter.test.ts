@@ -57,7 +57,7 @@ async function createSegmenterFixture(png = createPng(SMALL_SIZE, [0, 0, 0, 0]))
 
 /** Yields more often than a request does before its inference starts. */
 async function flushPendingTasks() {
-  for (let turn = 0; turn < 20; turn++) await new Promise(setImmediate);
+  for (let iteration = 0; iteration < 20; iteration++) await new Promise(setImmediate);
 }
 
 describe('model input', () => {
@@ -133,7 +133,7 @@ describe('mask file', () => {
     expect(misplacedArea / (2 * Math.PI * 100)).toBeLessThan(1 / 3);
   });
 
-  it('keeps sure regions of an upscaled mask exactly 0 and 255', async () => {
+  it('keeps high-confidence regions of an upscaled mask exactly 0 and 255', async () => {
     const errors = await segmentLargeDisk();
 
     const errorsOffEdge = errors.filter((error, index) => {

@@ -29,20 +29,20 @@ const strokeArbitrary = fc
   )
   .map(([brush, mode, points]) => createStroke({ ...brush, mode, points }));
 
-function erase(overrides: Partial<Stroke>) {
+function paintEraseStroke(overrides: Partial<Stroke>) {
   return paintStrokes(pixelWorker, OPAQUE_MASK, [createStroke(overrides)]);
 }
 
 describe('paintStrokes', () => {
   it('paints a single point as a dot of the brush diameter', async () => {
-    const values = readMaskValues(await erase({ size: 40 }));
+    const values = readMaskValues(await paintEraseStroke({ size: 40 }));
 
     const erasedArea = values.reduce((area, value) => area + 1 - value / 255, 0);
     expect(erasedArea / (Math.PI * 20 ** 2)).toBeCloseTo(1, 1);
   });
 
   it('paints repeated equal points as a dot', async () => {
-    const mask = await erase({ points: new Array(3).fill([100, 100]) });
+    const mask = await paintEraseStroke({ points: new Array(3).fill([100, 100]) });
 
     expect(getMaskValue(mask, { x: 110, y: 100 })).toBe(0);
   });
@@ -64,7 +64,9 @@ describe('paintStrokes', () => {
   it('changes no pixel outside the brush diameter', () =>
     fc.assert(
       fc.asyncProperty(brushArbitrary, async (brush) => {
-        const values = readMaskValues(await erase({ ...brush, points: [[200.5, 200.5]] }));
+        const values = readMaskValues(
+          await paintEraseStroke({ ...brush, points: [[200.5, 200.5]] }),
+        );
         const changedOutside = values.filter((value, index) => {
           const [x, y] = [index % SIZE.width, Math.floor(index / SIZE.width)];
           return value !== 255 && Math.hypot(x - 200, y - 200) > brush.size / 2 + 1;
@@ -75,10 +77,13 @@ describe('paintStrokes', () => {
     ));
 
   it('fades a soft stroke from its core to its edge', async () => {
-    const mask = await erase({ size: 200, softness: 100, points: [[200, 200]] });
+    const mask = await paintEraseStroke({ size: 200, softness: 100, points: [[200, 200]] });
 
     const [inner, middle, outer] = [240, 257, 275].map((x) => getMaskValue(mask, { x, y: 200 }));
-    expect([0 < inner, inner < middle, middle < outer, outer < 255]).not.toContain(false);
+    expect(inner).toBeGreaterThan(0);
+    expect(middle).toBeGreaterThan(inner);
+    expect(outer).toBeGreaterThan(middle);
+    expect(outer).toBeLessThan(255);
   });
 
   it('does not build up where a soft stroke retraces itself', async () => {
@@ -87,8 +92,11 @@ describe('paintStrokes', () => {
     const brush = { size: 100, softness: 100 };
     const edgePoint = { x: 200, y: 228 };
 
-    const singlePass = await erase({ ...brush, points: [start, end] });
-    const threePasses = await erase({ ...brush, points: [start, end, end, start, start, end] });
+    const singlePass = await paintEraseStroke({ ...brush, points: [start, end] });
+    const threePasses = await paintEraseStroke({
+      ...brush,
+      points: [start, end, end, start, start, end],
+    });
 
     const difference = getMaskValue(singlePass, edgePoint) - getMaskValue(threePasses, edgePoint);
     expect(Math.abs(difference)).toBeLessThanOrEqual(2);
@@ -99,14 +107,14 @@ describe('paintStrokes', () => {
       [-200, 200],
       [600, 200],
     ];
-    const values = readMaskValues(await erase({ size: 200, softness: 100, points }));
+    const values = readMaskValues(await paintEraseStroke({ size: 200, softness: 100, points }));
 
     const row = values.subarray(260 * SIZE.width, 261 * SIZE.width);
     expect(Math.max(...row) - Math.min(...row)).toBeLessThanOrEqual(1);
   });
 
   it('rounds a corner with a curve between the midpoints', async () => {
-    const mask = await erase({
+    const mask = await paintEraseStroke({
       size: 10,
       points: [
         [100, 100],
@@ -169,6 +177,6 @@ describe('paintStrokes', () => {
   });
 
   it('returns the same mask for a stroke outside it', async () => {
-    expect(await erase({ points: [[-300, -300]] })).toBe(OPAQUE_MASK);
+    expect(await paintEraseStroke({ points: [[-300, -300]] })).toBe(OPAQUE_MASK);
   });
 });

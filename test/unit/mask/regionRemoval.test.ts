@@ -25,23 +25,23 @@ describe('removeMaskRegion on a stray component', () => {
   const getValue = (x: number, y: number) => 255 * (getSubjectAlpha(x, y) + getStrayAlpha(x, y));
   const mask = createTestMask(size, getValue);
 
-  const tap = (tappedMask: Mask, point: Point) =>
+  const tapMask = (tappedMask: Mask, point: Point) =>
     removeMaskRegion(pixelWorker, tappedMask, source, point);
 
   it('clears the component with its soft edge, and nothing else', async () => {
-    const result = await tap(mask, strayCenter);
+    const result = await tapMask(mask, strayCenter);
 
     expect(getMaxDifference(readMaskValues(result!), subjectValues)).toBe(0);
   });
 
   it('clears a component that the tap narrowly misses', async () => {
-    const result = await tap(mask, { x: 358, y: 60 });
+    const result = await tapMask(mask, { x: 358, y: 60 });
 
     expect(getMaskValue(result!, strayCenter)).toBe(0);
   });
 
   it('clears a component that only haze connects to the subject', async () => {
-    const result = await tap(
+    const result = await tapMask(
       createTestMask(size, (x, y) => Math.max(getValue(x, y), 20)),
       strayCenter,
     );
@@ -52,7 +52,7 @@ describe('removeMaskRegion on a stray component', () => {
   it('keeps the other colors of a second subject of similar size', async () => {
     const twoSubjects = createTestMask(size, (x) => (x < 200 || x > 240 ? 255 : 0));
 
-    const result = await tap(twoSubjects, strayCenter);
+    const result = await tapMask(twoSubjects, strayCenter);
 
     expect(getMaskValue(result!, { x: 380, y: 60 })).toBe(255);
   });
@@ -61,7 +61,7 @@ describe('removeMaskRegion on a stray component', () => {
     ['the removed background', { x: 330, y: 250 }],
     ['a point outside the source', { x: -5, y: 150 }],
   ])('resolves to null for %s', async (_, point) => {
-    expect(await tap(mask, point)).toBeNull();
+    expect(await tapMask(mask, point)).toBeNull();
   });
 });
 

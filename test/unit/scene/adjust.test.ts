@@ -83,7 +83,8 @@ it.each<[keyof Adjust, (pixel: Rgba) => number]>([
     measurePixel(getPixel(await exportPixels(createAdjustedDoc({ [adjustment]: value })), CENTER)) -
     measurePixel(SUBJECT_COLOR);
 
-  expect(Math.min(-(await measureChange(-100)), await measureChange(100))).toBeGreaterThan(30);
+  expect(await measureChange(-100)).toBeLessThan(-30);
+  expect(await measureChange(100)).toBeGreaterThan(30);
 });
 
 it.each([

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { Background } from '@/core/editDoc';
 import { convertRadiansToDegrees } from '@/core/geometry/scalar';
-import { createSkiaImage, getMaxDifference, getPixel } from '@/test/support/images';
+import { createSkiaImage, findPixels, getMaxDifference, getPixel } from '@/test/support/images';
 
 import { createTestMask } from '../mask/support';
 import {
@@ -10,7 +10,6 @@ import {
   CORNER,
   createBackground,
   exportPixels,
-  findPixels,
   services,
   SOURCE_SIZE,
   SUBJECT_RADIUS,

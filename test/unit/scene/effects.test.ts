@@ -10,7 +10,13 @@ import {
 import { getDistance } from '@/core/geometry/point';
 import { measureComposition } from '@/render/scene/composition';
 import { findSubjectBounds } from '@/services/mask/subjectBounds';
-import { getPixel, type Rgba, type RgbaImage } from '@/test/support/images';
+import {
+  findPixelBounds,
+  findPixels,
+  getPixel,
+  type Rgba,
+  type RgbaImage,
+} from '@/test/support/images';
 
 import { createTestMask } from '../mask/support';
 import {
@@ -18,8 +24,6 @@ import {
   createCaptionDoc,
   DISK_CONTENT,
   exportPixels,
-  findPixelBounds,
-  findPixels,
   services,
   SOURCE_SIZE,
   SUBJECT_COLOR,
@@ -58,15 +62,8 @@ describe('an outline', () => {
 
     const image = await exportPixels({ outline }, { mask });
 
-    expect(
-      [
-        { x: 173, y: 143 },
-        { x: 176, y: 146 },
-      ].map((point) => getPixel(image, point)),
-    ).toEqual([
-      [0, 255, 0, 255],
-      [0, 0, 0, 0],
-    ]);
+    expect(getPixel(image, { x: 173, y: 143 })).toEqual([0, 255, 0, 255]);
+    expect(getPixel(image, { x: 176, y: 146 })).toEqual([0, 0, 0, 0]);
   });
 });
 

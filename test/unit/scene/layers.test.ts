@@ -5,7 +5,13 @@ import { getRectCenter } from '@/core/geometry/rect';
 import { addStickerLayer, bringLayerToFront, duplicateLayer } from '@/core/layers';
 import { FONTS } from '@/features/editor/config/fonts';
 import { SCENE_CATALOG } from '@/features/editor/config/sceneCatalog';
-import { getMaxDifference, getPixel, type Rgba } from '@/test/support/images';
+import {
+  findPixelBounds,
+  findPixels,
+  getMaxDifference,
+  getPixel,
+  type Rgba,
+} from '@/test/support/images';
 
 import { createTestMask } from '../mask/support';
 import {
@@ -14,8 +20,6 @@ import {
   createBackground,
   createCaptionDoc,
   exportPixels,
-  findPixelBounds,
-  findPixels,
   SOURCE_SIZE,
   SUBJECT_COLOR,
 } from './support';
@@ -47,11 +51,9 @@ describe('the render order', () => {
       background: createBackground({ kind: 'color', color: '#000000' }),
     });
 
-    expect([CORNER, { x: 120, y: 50 }, CENTER].map((point) => getPixel(image, point))).toEqual([
-      [0, 0, 0, 255],
-      SUBJECT_COLOR,
-      RED,
-    ]);
+    expect(getPixel(image, CORNER)).toEqual([0, 0, 0, 255]);
+    expect(getPixel(image, { x: 120, y: 50 })).toEqual(SUBJECT_COLOR);
+    expect(getPixel(image, CENTER)).toEqual(RED);
   });
 
   it('crops and then rotates the layers with the photo', async () => {
@@ -82,10 +84,8 @@ describe('the render order', () => {
       background: createBackground({ kind: 'color', color: '#000000' }),
     });
 
-    expect([{ x: 120, y: 30 }, CENTER].map((point) => getPixel(image, point))).toEqual([
-      RED,
-      SUBJECT_COLOR,
-    ]);
+    expect(getPixel(image, { x: 120, y: 30 })).toEqual(RED);
+    expect(getPixel(image, CENTER)).toEqual(SUBJECT_COLOR);
   });
 });
 
@@ -107,7 +107,7 @@ describe('a caption', () => {
     expect((getRectCenter(firstLine).x - CENTER.x) / 60).toBeCloseTo(expectedSide, 0);
   });
 
-  it('wraps a long sentence inside the picture', async () => {
+  it('wraps a long sentence inside the output', async () => {
     const image = await exportCaption({ text: 'Handmade stoneware mugs in six colours' });
 
     expect(findPixelBounds(image, isVisible).width).toBeLessThan(SOURCE_SIZE.height);
@@ -138,10 +138,8 @@ describe('a caption', () => {
     ['accents', 'ő', 'ñ'],
   ])('draws %s in every font', async (_, text, otherText) => {
     for (const { id: fontId } of FONTS) {
-      const [image, otherImage] = [
-        await exportCaption({ fontId, text }),
-        await exportCaption({ fontId, text: otherText }),
-      ];
+      const image = await exportCaption({ fontId, text });
+      const otherImage = await exportCaption({ fontId, text: otherText });
       expect(getMaxDifference(image.data, otherImage.data), fontId).toBeGreaterThan(0);
     }
   });

@@ -6,8 +6,6 @@ import {
   type Layer,
 } from '@/core/editDoc';
 import type { ExportTarget } from '@/core/export/types';
-import { getBoundingRect } from '@/core/geometry/rect';
-import type { Point } from '@/core/geometry/types';
 import { appendLayer, createTextLayer } from '@/core/layers';
 import { DEFAULT_CAPTION_STYLE } from '@/features/editor/config/captionStyle';
 import { SCENE_CATALOG } from '@/features/editor/config/sceneCatalog';
@@ -16,13 +14,7 @@ import type { DraftContent } from '@/services/editor/types';
 import { exportImage } from '@/services/export/exportImage';
 import { createFixedMaskSegmenter } from '@/test/fakes/segmenters';
 import { createTestServices } from '@/test/fakes/services';
-import {
-  createSkiaImage,
-  decodeRgbaImage,
-  getPixel,
-  type Rgba,
-  type RgbaImage,
-} from '@/test/support/images';
+import { createSkiaImage, decodeRgbaImage, type Rgba } from '@/test/support/images';
 
 import { createDisk, createTestMask } from '../mask/support';
 
@@ -77,19 +69,4 @@ export function createCaptionDoc(changes: Partial<Layer>) {
     text: 'Sale',
   });
   return appendLayer(DEFAULT_DOC, { ...layer, ...changes });
-}
-
-export function findPixels(image: RgbaImage, predicate: (pixel: Rgba) => boolean) {
-  const points: Point[] = [];
-  for (let y = 0; y < image.height; y++) {
-    for (let x = 0; x < image.width; x++) {
-      if (predicate(getPixel(image, { x, y }))) points.push({ x, y });
-    }
-  }
-  return points;
-}
-
-export function findPixelBounds(image: RgbaImage, predicate: (pixel: Rgba) => boolean) {
-  const rect = getBoundingRect(findPixels(image, predicate));
-  return { ...rect, width: rect.width + 1, height: rect.height + 1 };
 }

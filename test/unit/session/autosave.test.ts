@@ -38,7 +38,7 @@ describe('autosave', () => {
     expect(await readSavedCursor(app, draftId)).toBe(1);
   });
 
-  it('writes every second while changes keep coming', async () => {
+  it('writes every second during continuous changes', async () => {
     const { app, draftId, session } = await startEditor();
     const savedCursors = [];
 

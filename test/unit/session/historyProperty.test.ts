@@ -58,19 +58,22 @@ async function readSegmenterMask({ segmenter, files, pixelWorker }: TestApp, dra
   return decodeMask(pixelWorker, await files.readBytes(maskPath));
 }
 
-const coordinate = fc.integer({ min: -10, max: 100 });
+const coordinateArbitrary = fc.integer({ min: -10, max: 100 });
 
-const stroke = fc.record<Stroke>(
+const strokeArbitrary = fc.record<Stroke>(
   {
     mode: fc.constantFrom('erase', 'restore'),
     size: fc.integer({ min: 5, max: 40 }),
     softness: fc.integer({ min: 0, max: 100 }),
-    points: fc.array(fc.tuple(coordinate, coordinate), { minLength: 1, maxLength: 3 }),
+    points: fc.array(fc.tuple(coordinateArbitrary, coordinateArbitrary), {
+      minLength: 1,
+      maxLength: 3,
+    }),
   },
   { noNullPrototype: true },
 );
 
-const docUpdate = fc.oneof(
+const docUpdateArbitrary = fc.oneof(
   fc.integer({ min: -1, max: 1 }).map(setBrightness),
   fc.constant<DocUpdate>((doc) => ({ ...doc, flipH: !doc.flipH })),
   fc.constant<DocUpdate>((doc) => ({
@@ -84,29 +87,32 @@ function createCommand<Name extends string, Value>(name: Name, value: fc.Arbitra
   return fc.record({ name: fc.constant(name), value });
 }
 
-const repeatCount = fc.constantFrom(1, 2, 3, 20, 60);
+const repeatCountArbitrary = fc.constantFrom(1, 2, 3, 20, 60);
 
-const command = fc.oneof(
-  createCommand('paint', fc.array(stroke, { minLength: 1, maxLength: 3 })),
-  createCommand('paint', fc.array(stroke, { minLength: 25, maxLength: 55 })),
-  createCommand('updateDoc', docUpdate),
-  createCommand('undo', repeatCount),
-  createCommand('redo', repeatCount),
+const commandArbitrary = fc.oneof(
+  createCommand('paint', fc.array(strokeArbitrary, { minLength: 1, maxLength: 3 })),
+  createCommand('paint', fc.array(strokeArbitrary, { minLength: 25, maxLength: 55 })),
+  createCommand('updateDoc', docUpdateArbitrary),
+  createCommand('undo', repeatCountArbitrary),
+  createCommand('redo', repeatCountArbitrary),
   createCommand('removeBackground', fc.constant(null)),
   createCommand('autosave', fc.constant(null)),
   createCommand('reopen', fc.constant(null)),
 );
 
 // Without a comparison, the next command runs while this one's pixel work is still in flight.
-const steps = fc.array(fc.record({ command, shouldCompare: fc.boolean() }), {
-  minLength: 10,
-  maxLength: 25,
-});
+const stepsArbitrary = fc.array(
+  fc.record({ command: commandArbitrary, shouldCompare: fc.boolean() }),
+  {
+    minLength: 10,
+    maxLength: 25,
+  },
+);
 
 beforeEach(installFakeClock);
 
 it('matches the reference model under random strokes, edits, undos, redos and reopens', async () => {
-  const property = fc.asyncProperty(steps, async (generatedSteps) => {
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const editor = await startEditor();
     let { app, session } = editor;
     const reference = createReferenceHistory(app.pixelWorker);
@@ -116,10 +122,10 @@ it('matches the reference model under random strokes, edits, undos, redos and re
     for (const {
       command: { name, value },
       shouldCompare,
-    } of generatedSteps) {
+    } of steps) {
       switch (name) {
         case 'paint':
-          for (const paintedStroke of value) await reference.applyStroke(paintedStroke, opaqueMask);
+          for (const stroke of value) await reference.applyStroke(stroke, opaqueMask);
           value.forEach(session.applyStroke);
           break;
         case 'updateDoc':
