@@ -1,4 +1,4 @@
-import type { Background, EditDoc, Layer, Orientation } from './editDoc';
+import type { Background, EditDoc, Orientation } from './editDoc';
 import { fitSubject, getCurrentFrameOptions } from './framing';
 import { transferLayer } from './geometry/layer';
 import { composeMatrices, invertMatrix, transformVector } from './geometry/matrix';
