@@ -23,8 +23,7 @@ export interface Overlays {
   showDialog<const ActionId extends string>(
     options: DialogOptions<ActionId>,
   ): Promise<ActionId | null>;
-  /** Aborting `signal` closes the dialog. */
-  showInputDialog(options: InputDialogOptions, signal?: AbortSignal): Promise<string | null>;
+  showInputDialog(options: InputDialogOptions): Promise<string | null>;
   showSheet<const ActionId extends string>(
     options: SheetOptions<ActionId>,
   ): Promise<ActionId | null>;
@@ -61,7 +60,7 @@ export function createOverlays(
         render: (presence, close) => <Sheet {...options} presence={presence} onClose={close} />,
       }),
 
-    showInputDialog(options, signal) {
+    showInputDialog(options) {
       let typedText = options.initialValue;
 
       function handleChangeText(text: string): void {
@@ -84,7 +83,6 @@ export function createOverlays(
 
       return openOverlay<string>({
         isModal: true,
-        signal,
         onDismiss: (close) => void dismissDialog(close),
         render: (presence, close) => (
           <InputDialog

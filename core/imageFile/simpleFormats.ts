@@ -3,11 +3,10 @@ import { PNG } from 'image-size/types/png';
 import { TIFF } from 'image-size/types/tiff';
 import { WEBP } from 'image-size/types/webp';
 
-import { containsEndMarker, createDataView, decodeAscii, encodeAscii } from './bytes';
+import { containsEndMarker, createDataView, decodeAscii } from './bytes';
+import { PNG_END_MARKER } from './pngEndMarker';
 import type { HeaderParser } from './types';
 
-/** The type and checksum of the last chunk. */
-const PNG_END_MARKER = [...encodeAscii('IEND'), 0xae, 0x42, 0x60, 0x82];
 const RIFF_HEADER_BYTES = 8;
 const TIFF_HEADER_BYTES = 8;
 /** Entries are sorted by tag, so width and height are among the first few. */

@@ -15,17 +15,12 @@ const LOUPE_EDGE_MARGIN = 6;
 /** Closer points are dropped, so that a resting pointer does not lengthen the stroke. */
 const MIN_POINT_SPACING = 1;
 
-/** Stored points have this many steps per source pixel, which keeps the history log small. */
-const POINT_PRECISION = 10;
-
 export function convertScreenPointToSource(screenPoint: Point, view: CanvasView): Point {
   return transformPoint(invertMatrix(getSourceToScreenMatrix(view)), screenPoint);
 }
 
 export function appendStrokePoint(stroke: Stroke, screenPoint: Point, view: CanvasView): Stroke {
-  const sourcePoint = convertScreenPointToSource(screenPoint, view);
-  const x = Math.round(sourcePoint.x * POINT_PRECISION) / POINT_PRECISION;
-  const y = Math.round(sourcePoint.y * POINT_PRECISION) / POINT_PRECISION;
+  const { x, y } = convertScreenPointToSource(screenPoint, view);
   const lastPoint = stroke.points.at(-1);
   const distance =
     lastPoint === undefined ? Infinity : Math.hypot(x - lastPoint[0], y - lastPoint[1]);

@@ -71,7 +71,7 @@ export function readBitmapRect(bitmap: Bitmap, rect: Rect): Uint8Array {
 }
 
 /** Returns the samples inside `rect`, where sample (x, y) is the pixel (x·step, y·step). */
-export function getSampleRect(rect: Rect, step: number): Rect {
+function getSampleRect(rect: Rect, step: number): Rect {
   const x = Math.ceil(rect.x / step);
   const y = Math.ceil(rect.y / step);
   return {

@@ -2,7 +2,7 @@ import type { SkSurface } from '@shopify/react-native-skia';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface';
 import type { CanvasKit, GrDirectContext } from 'canvaskit-wasm';
 
-import { createImageFromBytes } from '@/render/mask/pixels';
+import { createImageFromBytes } from '@/render/pixels';
 import { AlphaType, ColorType, type SkiaApi } from '@/render/skia';
 
 import { createGpuContext } from './gpuContext';

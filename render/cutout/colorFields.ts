@@ -11,8 +11,8 @@ import type { PartialMask } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
 import { createImageShader, getImageSize, renderRasterImage } from '../image';
-import { createImageFromBytes } from '../mask/pixels';
-import { createShaderPaint } from '../mask/shading';
+import { createImageFromBytes } from '../pixels';
+import { createShaderPaint } from '../shading';
 import { BlendMode, FilterMode, MipmapMode, type SkiaApi, TileMode } from '../skia';
 
 /** The fields are sampled on one grid in source space, so every output scale gets the same colors. */

@@ -11,7 +11,7 @@ import type { PartialMask } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
 import { createImageShader, getImageSize, renderRasterImage } from '../image';
-import { compileShader, createBitmapShader, createShaderPaint } from '../mask/shading';
+import { compileShader, createBitmapShader, createShaderPaint } from '../shading';
 import { BlendMode, ClipOp, FilterMode, type SkiaApi } from '../skia';
 import { BLUR_FUSION_SKSL } from './blurFusionShader';
 import { getColorFieldRadius, renderColorFields } from './colorFields';

@@ -3,6 +3,7 @@
 import type { SkCanvas, SkPath } from '@shopify/react-native-skia';
 
 import { getDistance } from '@/core/geometry/point';
+import { BLUR_EXTENT_IN_SIGMAS } from '@/core/geometry/subject';
 import { getStrokeCurves, type QuadraticCurve } from '@/core/mask/strokeGeometry';
 import type { Stroke } from '@/core/stroke';
 
@@ -18,10 +19,8 @@ import {
 
 /** In source pixels. Keeps a whole pixel opaque in the smallest, softest stroke. */
 const MIN_CORE_RADIUS = 1;
-/** Skia's blur ends within this many standard deviations. */
-const BLUR_EXTENT_SIGMAS = 3;
 /** Leaves a path of 4 standard deviations in radius, so that even a dot's center is opaque. */
-const SIGMA_PER_SOFT_RADIUS = 1 / (BLUR_EXTENT_SIGMAS + 4);
+const SIGMA_PER_SOFT_RADIUS = 1 / (BLUR_EXTENT_IN_SIGMAS + 4);
 
 function createCurvePath(skia: SkiaApi, curves: QuadraticCurve[]): SkPath {
   return runInDisposalScope((disposeLater) => {
@@ -55,7 +54,7 @@ export function drawStrokeCurves(
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeCap(StrokeCap.Round);
     paint.setStrokeJoin(StrokeJoin.Round);
-    paint.setStrokeWidth(stroke.size - 2 * BLUR_EXTENT_SIGMAS * sigma);
+    paint.setStrokeWidth(stroke.size - 2 * BLUR_EXTENT_IN_SIGMAS * sigma);
     if (sigma > 0) {
       paint.setMaskFilter(disposeLater(skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma, true)));
     }

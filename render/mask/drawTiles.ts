@@ -6,8 +6,8 @@ import { getTileRuns } from '@/core/mask/bitmap';
 import type { PartialMask } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
+import { createImageFromBytes } from '../pixels';
 import type { BlendMode, SkiaApi } from '../skia';
-import { createImageFromBytes } from './pixels';
 
 /** Draws tiles in source space, in black with their values as alpha. */
 export function drawTiles(

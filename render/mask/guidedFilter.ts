@@ -9,10 +9,10 @@ import type { Bitmap } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
 import { createImageShader, getImageSize, renderRasterImage } from '../image';
+import { createImageFromBytes } from '../pixels';
+import { compileShader, createShaderPaint } from '../shading';
 import { FilterMode, type SkiaApi } from '../skia';
 import { GUIDED_APPLY_SKSL, GUIDED_FIT_SKSL, ZERO_COEFFICIENT_LEVEL } from './guidedFilterShaders';
-import { createImageFromBytes } from './pixels';
-import { compileShader, createShaderPaint } from './shading';
 
 /** Upscaling widens every edge. A contrast of `scale` itself would undo that, but erase fine hair. */
 const CONTRAST_EXPONENT = 0.25;

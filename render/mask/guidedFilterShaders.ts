@@ -58,7 +58,7 @@ uniform shader coarse;
 uniform shader coefficients;
 uniform float contrast;
 ${COEFFICIENT_ENCODING_SKSL}
-// Limits the result's distance from 0 and 1 by that of the coarse alpha, so sure regions stay exact.
+// Limits the result's distance from 0 and 1 by that of the coarse alpha, so 0 and 1 stay exact.
 const float MAX_GAIN = 4.0;
 
 // The CPU backend skips a call in a branch that no pixel takes, but not inlined code.

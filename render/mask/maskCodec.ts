@@ -1,21 +1,19 @@
 'worklet';
 
 import { createRectFromSize } from '@/core/geometry/rect';
+import { PNG_END_MARKER } from '@/core/imageFile/pngEndMarker';
 import { readMaskRect } from '@/core/mask/bitmap';
 import type { Mask } from '@/core/mask/types';
 
 import { openEncodedImage } from '../cutout/sourceImage';
 import { runInDisposalScope } from '../disposal';
+import { createImageFromBytes } from '../pixels';
 import { EncodedImageFormat, type SkiaApi } from '../skia';
-import { createImageFromBytes } from './pixels';
 import { convertImageToMask } from './tiling';
 
-/** The type and checksum of the IEND chunk. */
-const PNG_TRAILER = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
-
-function hasPngTrailer(bytes: Uint8Array): boolean {
-  const trailer = bytes.subarray(-PNG_TRAILER.length);
-  return PNG_TRAILER.every((byte, index) => trailer[index] === byte);
+function endsWithEndMarker(bytes: Uint8Array): boolean {
+  const trailer = bytes.subarray(-PNG_END_MARKER.length);
+  return PNG_END_MARKER.every((byte, index) => trailer[index] === byte);
 }
 
 /** Returns an 8-bit gray PNG (color type 0). */
@@ -29,7 +27,7 @@ export function encodeMaskPng(skia: SkiaApi, mask: Mask): Uint8Array {
 
 export function decodeMaskPng(skia: SkiaApi, pngBytes: Uint8Array): Mask {
   // Skia decodes a truncated PNG without an error, which would silently erase the missing rows.
-  if (!hasPngTrailer(pngBytes)) {
+  if (!endsWithEndMarker(pngBytes)) {
     throw new Error(`pngBytes (length ${pngBytes.length}) does not end with an IEND chunk`);
   }
   return runInDisposalScope((disposeLater) =>

@@ -6,10 +6,10 @@ import { createTile, getTileRect, groupTilesByBlock, type TileBlock } from '@/co
 import type { Bitmap, MaskTile, PartialMask, TileRecord } from '@/core/mask/types';
 import type { Stroke } from '@/core/stroke';
 
+import { renderPixelBytes } from '../pixels';
 import { BlendMode, type SkiaApi } from '../skia';
 import { drawStrokeCurves } from './drawStroke';
 import { drawTiles } from './drawTiles';
-import { renderPixelBytes } from './pixels';
 
 interface PartitionedStroke {
   stroke: Stroke;

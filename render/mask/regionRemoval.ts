@@ -13,10 +13,10 @@ import type { Bitmap, Mask, MaskTile, TileRecord } from '@/core/mask/types';
 import { drawImageRegion } from '../cutout/sourceImage';
 import { runInDisposalScope } from '../disposal';
 import { createImageShader, getImageSize } from '../image';
+import { createImageFromBytes, renderPixelBytes } from '../pixels';
+import { compileShader, createBitmapShader } from '../shading';
 import { BlendMode, FilterMode, type SkiaApi } from '../skia';
 import { drawTiles } from './drawTiles';
-import { createImageFromBytes, renderPixelBytes } from './pixels';
-import { compileShader, createBitmapShader } from './shading';
 import { renderUpscaledMask } from './tiling';
 
 /** Covers each full-size pixel near the region's border by how much of the local color it holds. */

@@ -8,11 +8,11 @@ import type { Bitmap } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
 import { getImageSize } from '../image';
+import { renderPixelBytes } from '../pixels';
+import { createBitmapShader } from '../shading';
 import { FilterMode, MipmapMode, type SkiaApi } from '../skia';
 import { createGuidedUpscaleShader } from './guidedFilter';
 import { encodeMaskPng } from './maskCodec';
-import { renderPixelBytes } from './pixels';
-import { createBitmapShader } from './shading';
 import { renderUpscaledMask } from './tiling';
 
 /** Returns the RGBA bytes of `source` at `size`, over white because the model ignores alpha. */

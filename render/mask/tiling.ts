@@ -17,9 +17,9 @@ import type { Bitmap, Mask, MaskTile } from '@/core/mask/types';
 
 import { runInDisposalScope } from '../disposal';
 import { getImageSize } from '../image';
+import { createImageFromBytes, readPixelBytes, renderPixelBytes } from '../pixels';
+import { createShaderPaint } from '../shading';
 import { BlendMode, type SkiaApi } from '../skia';
-import { createImageFromBytes, readPixelBytes, renderPixelBytes } from './pixels';
-import { createShaderPaint } from './shading';
 
 const CHANNEL_COUNT = 4;
 /** Folding this many strips leaves as many values as a 1024 px copy of the largest source has. */

@@ -8,7 +8,7 @@ import type { Point } from '@/core/geometry/types';
 
 import type { SubjectImages } from '../cutout/types';
 import { drawImageInRect, drawTransformed, getImageToRectMatrix } from '../image';
-import { createImageFromBytes, renderPixelBytes } from '../mask/pixels';
+import { createImageFromBytes, renderPixelBytes } from '../pixels';
 import type { SkiaApi } from '../skia';
 import type { DistanceField } from './types';
 

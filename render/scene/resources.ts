@@ -4,7 +4,7 @@ import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
 import type { SceneCatalog } from '@/core/catalog';
 
-import { compileShader } from '../mask/shading';
+import { compileShader } from '../shading';
 import type { SkiaApi } from '../skia';
 import { DOWNSCALE_SKSL } from './downscale';
 import { SHARPNESS_SKSL } from './sharpness';

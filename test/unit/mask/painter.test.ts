@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createOpaqueMask, findChangedTiles, getMaskValue } from '@/core/mask/tiles';
 import type { Stroke } from '@/core/stroke';
 import { drawStrokeCoverage } from '@/render/mask/drawStroke';
-import { renderPixelBytes } from '@/render/mask/pixels';
+import { renderPixelBytes } from '@/render/pixels';
 import { BlendMode } from '@/render/skia';
 import { paintStrokes } from '@/services/mask/maskOperations';
 import { getMaxDifference } from '@/test/support/images';

@@ -5,10 +5,10 @@ import type { SkPaint, SkRuntimeEffect, SkShader } from '@shopify/react-native-s
 import type { Rect } from '@/core/geometry/types';
 import type { Bitmap } from '@/core/mask/types';
 
-import { runInDisposalScope } from '../disposal';
-import { createImageShader } from '../image';
-import { BlendMode, FilterMode, type SkiaApi } from '../skia';
+import { runInDisposalScope } from './disposal';
+import { createImageShader } from './image';
 import { createImageFromBytes } from './pixels';
+import { BlendMode, FilterMode, type SkiaApi } from './skia';
 
 export function compileShader(skia: SkiaApi, sksl: string): SkRuntimeEffect {
   const effect = skia.RuntimeEffect.Make(sksl);

@@ -4,9 +4,9 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/core/geometry/types';
 
-import { runInDisposalScope } from '../disposal';
-import { renderRasterImage } from '../image';
-import { AlphaType, ColorType, type SkiaApi } from '../skia';
+import { runInDisposalScope } from './disposal';
+import { renderRasterImage } from './image';
+import { AlphaType, ColorType, type SkiaApi } from './skia';
 
 const PIXEL_FORMATS = {
   alpha: { colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul },

@@ -1,0 +1,2 @@
+/** The type and checksum of the IEND chunk, which ends a complete PNG. */
+export const PNG_END_MARKER = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
