@@ -3,14 +3,16 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { getVisibleBackgroundPath } from '@/core/editDoc';
 import type { ExportPreset, ExportTarget } from '@/core/export/types';
 import { applyStylePreset, type StyleSubject } from '@/core/stylePreset';
+import { getImageSize } from '@/render/image';
 
 import type { AppServices } from '../appServices';
 import { resolveDraftPath } from '../drafts/paths';
-import type { DraftContent, EditorSession } from '../editor/types';
+import type { DraftContent } from '../editor/types';
 import { saveToGallery } from '../export/exportImage';
+import type { PixelWorker } from '../interfaces';
+import { findSubjectBounds } from '../mask/subjectBounds';
 import { decodeImage } from '../mask/subjectImages';
 import type { BatchOutput } from './batch';
-import { runWithSession } from './runWithSession';
 
 interface StyleTemplate extends StyleSubject {
   backgroundImage: SkImage | null;
@@ -22,17 +24,21 @@ export interface BatchExporter {
   dispose(): void;
 }
 
-async function readStyleSubject(session: EditorSession): Promise<StyleSubject> {
-  await session.waitUntilIdle();
-  const { doc, sourceSize, preview } = session.getSnapshot();
-  return { doc, sourceSize, subjectBounds: preview.images.subjectBounds };
+async function measureStyleSubject(
+  pixelWorker: PixelWorker,
+  content: DraftContent,
+): Promise<StyleSubject> {
+  const subjectBounds = await findSubjectBounds(pixelWorker, content);
+  return { doc: content.doc, sourceSize: getImageSize(content.source), subjectBounds };
 }
 
 async function loadStyleTemplate(
   { draftLibrary, files, pixelWorker }: AppServices,
   draftId: string,
 ): Promise<StyleTemplate> {
-  const subject = await runWithSession(draftLibrary, draftId, readStyleSubject);
+  const subject = await draftLibrary.readDraftContent(draftId, (content) =>
+    measureStyleSubject(pixelWorker, content),
+  );
   const imagePath = getVisibleBackgroundPath(subject.doc);
   if (imagePath === null) return { ...subject, backgroundImage: null };
   const imageBytes = await files.readBytes(resolveDraftPath(draftId, imagePath));
@@ -52,24 +58,23 @@ export function createBatchExporter(
 ): BatchExporter {
   let template: StyleTemplate | undefined;
 
-  async function getContentOverrides(
-    session: EditorSession,
-    output: BatchOutput,
-  ): Promise<Partial<DraftContent>> {
-    if (output.kind !== 'style') return {};
-    if (output.templateDraftId === session.getSnapshot().draftId) return {};
-    template ??= await loadStyleTemplate(services, output.templateDraftId);
-    const doc = applyStylePreset(template, await readStyleSubject(session));
-    return { doc, backgroundImage: template.backgroundImage };
+  async function applyStyle(content: DraftContent, templateDraftId: string): Promise<DraftContent> {
+    template ??= await loadStyleTemplate(services, templateDraftId);
+    const doc = applyStylePreset(
+      template,
+      await measureStyleSubject(services.pixelWorker, content),
+    );
+    return { ...content, doc, backgroundImage: template.backgroundImage };
   }
 
   return {
     exportDraft: (draftId, output) =>
-      runWithSession(services.draftLibrary, draftId, async (session) => {
-        const overrides = await getContentOverrides(session, output);
-        await session.readContent((content) =>
-          saveToGallery(services, { ...content, ...overrides }, getExportTarget(output, presets)),
-        );
+      services.draftLibrary.readDraftContent(draftId, async (content) => {
+        const needsStyle = output.kind === 'style' && output.templateDraftId !== draftId;
+        const styledContent = needsStyle
+          ? await applyStyle(content, output.templateDraftId)
+          : content;
+        await saveToGallery(services, styledContent, getExportTarget(output, presets));
       }),
     dispose: () => template?.backgroundImage?.dispose(),
   };

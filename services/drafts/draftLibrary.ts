@@ -1,6 +1,8 @@
 import type { Draft } from '@/core/draft';
 
 import type { EditingServices } from '../appServices';
+import { createDraftContext } from '../editor/draftContext';
+import type { DraftContent } from '../editor/types';
 import { deleteExportedFiles } from '../export/exportImage';
 import type { PickedPhoto } from '../interfaces';
 import { SEGMENTATION_DIRECTORY } from '../segmentation/modelSegmenter';
@@ -126,6 +128,20 @@ export function createDraftLibrary(services: EditingServices): DraftLibrary {
     await repository.save();
   }
 
+  async function readDraftContent<Result>(
+    draftId: string,
+    callback: (content: DraftContent) => Promise<Result>,
+  ): Promise<Result> {
+    const openDraft = sessions.findOpenDraft(draftId);
+    if (openDraft !== undefined) return openDraft.session.readContent(callback);
+    const context = createDraftContext(services, await openRepository(draftId));
+    try {
+      return await context.readContent(callback);
+    } finally {
+      await context.images.dispose();
+    }
+  }
+
   async function deleteDrafts(draftIds: Iterable<string>): Promise<void> {
     try {
       for (const draftId of draftIds) {
@@ -159,5 +175,7 @@ export function createDraftLibrary(services: EditingServices): DraftLibrary {
     deleteDraft: (draftId) => deleteDrafts([draftId]),
     deleteAllDrafts: async () => deleteDrafts(await listDraftIds()),
     openDraft: sessions.openSession,
+    readDraftContent: (draftId, callback) =>
+      runExclusive(draftId, () => readDraftContent(draftId, callback)),
   };
 }

@@ -1,6 +1,6 @@
 import type { DraftState } from '@/core/draft';
 
-import type { EditorSession } from '../editor/types';
+import type { DraftContent, EditorSession } from '../editor/types';
 import type { PickedPhoto, StoragePath } from '../interfaces';
 
 export interface DraftSummary {
@@ -52,4 +52,12 @@ export interface DraftLibrary {
    * call with one `close`. A session with unsaved edits outlives its callers and is returned again.
    */
   openDraft(draftId: string): Promise<EditorSession>;
+  /**
+   * Like `EditorSession.readContent`, without the cost of a session's preview. The draft cannot be
+   * opened or deleted until `callback` settles.
+   */
+  readDraftContent<Result>(
+    draftId: string,
+    callback: (content: DraftContent) => Promise<Result>,
+  ): Promise<Result>;
 }
