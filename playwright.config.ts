@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './test/e2e/support/browser';
@@ -23,7 +25,7 @@ export default defineConfig({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        cwd: 'dev',
+        cwd: path.join(__dirname, 'dev'),
         command: [
           'npx tsx copyVendorFiles.ts',
           'npx expo export --platform web --no-minify',
