@@ -11,7 +11,7 @@ from refiner import REFINER_STRIDE, Refiner
 from segmenter import Segmenter
 
 # Segmenter input sizes of each pass. The second view of a pass is mirrored.
-PHOTO_VIEW_SIZES = (256, 320)
+PHOTO_VIEW_SIZES = (224, 288)
 CROP_VIEW_SIZES = (320, 384)
 COARSE_SIZE = 192
 CROP_LOGIT_WEIGHT = 0.65
@@ -90,7 +90,7 @@ class CutoutModel(nn.Module):
         )
         context_logits = resize_tensor(context_logits, COARSE_SIZE, COARSE_SIZE)
         logits = torch.lerp(context_logits, self.predict_logits(crop, CROP_VIEW_SIZES), CROP_LOGIT_WEIGHT)
-        coarse_alpha = (LOGIT_GAIN * logits).sigmoid() * find_confident_components(logits.sigmoid())
+        coarse_alpha = (LOGIT_GAIN * logits).sigmoid() * find_confident_components(logits)
         crop_alpha = self.refine_alpha(crop, coarse_alpha)
         alpha = functional.pad(crop_alpha, (left, width - left - crop_width, top, height - top - crop_height))
         return (alpha[0, 0] * 255 + 0.5).to(torch.uint8)

@@ -4,9 +4,11 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-# A connected component above COMPONENT_THRESHOLD is kept only if it reaches SEED_THRESHOLD somewhere.
-COMPONENT_THRESHOLD = 0.3
-SEED_THRESHOLD = 0.9
+# A connected component above MIN_COMPONENT_LOGIT is kept only if it reaches the seed logit somewhere.
+MIN_COMPONENT_LOGIT = -0.4
+# The seed logit is a fraction of the highest logit, so that an uncertain sole subject is kept.
+SEED_LOGIT_FRACTION = 0.4
+SEED_LOGIT_RANGE = (2.2, 4.0)
 COMPONENT_STRIDE = 2
 # The geodesic distance that a seed covers, in units of COMPONENT_STRIDE coarse pixels.
 PROPAGATION_STEP_COUNT = 32
@@ -31,11 +33,12 @@ def dilate_mask(mask: Tensor, radius: int) -> Tensor:
     return functional.max_pool2d(mask, 2 * radius + 1, 1, radius)
 
 
-def find_confident_components(probability: Tensor) -> Tensor:
+def find_confident_components(logits: Tensor) -> Tensor:
     """Return a hysteresis mask, which drops specks by confidence and so keeps a small second subject."""
-    pooled = functional.max_pool2d(probability, COMPONENT_STRIDE)
-    is_candidate = (pooled > COMPONENT_THRESHOLD).float()
-    is_kept = (pooled > SEED_THRESHOLD).float()
+    pooled = functional.max_pool2d(logits, COMPONENT_STRIDE)
+    seed_logit = (SEED_LOGIT_FRACTION * pooled.max()).clamp(*SEED_LOGIT_RANGE)
+    is_candidate = (pooled > MIN_COMPONENT_LOGIT).float()
+    is_kept = (pooled > seed_logit).float()
     for _ in range(PROPAGATION_STEP_COUNT):
         is_kept = dilate_mask(is_kept, 1) * is_candidate
     return functional.interpolate(dilate_mask(is_kept, 1), scale_factor=COMPONENT_STRIDE, mode="bilinear")

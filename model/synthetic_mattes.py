@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 
 from augmentation import blur_image, create_smooth_noise, sample_log_uniform, scale_brightness
-from backgrounds import create_flat_image, create_surface
+from backgrounds import create_flat_image
 
 # Fractional bits of the coordinates passed to OpenCV's drawing functions.
 SUBPIXEL_BITS = 4
@@ -41,19 +41,29 @@ def sample_cursive_word(letter_count: int) -> np.ndarray:
     return np.asarray((points - points.min(0)) / np.ptp(points, axis=0))
 
 
+def sample_flourish(turn_count: int) -> np.ndarray:
+    """Return a pen path that crosses itself at random, normalized to the unit square."""
+    points = np.column_stack([create_smooth_noise(32 * turn_count, 1, turn_count, 1)[0] for _ in range(2)])
+    smooth_points = cv2.blur(points, (1, 31))
+    return np.asarray((smooth_points - smooth_points.min(0)) / np.ptp(smooth_points, axis=0))
+
+
 def create_signature_matte(size: int) -> np.ndarray:
     alpha = np.zeros((size, size), np.uint8)
-    thickness = size * sample_log_uniform(0.005, 0.018)
+    thickness = size * sample_log_uniform(0.003, 0.018)
     word_count = random.randint(1, 3)
     for word_index in range(word_count):
         extent = np.array([0.85 / word_count, random.uniform(0.15, 0.6)])
         origin = np.array([0.05 + 0.9 * word_index / word_count, 0.5 - extent[1] / 2])
         letter_count = random.randint(2, 2 + 8 // word_count)
-        draw_curve(alpha, size * (origin + extent * sample_cursive_word(letter_count)), thickness)
+        path = sample_cursive_word(letter_count) if random.random() < 0.6 else sample_flourish(3 * letter_count)
+        draw_curve(alpha, size * (origin + extent * path), thickness)
     if random.random() < 0.4:
         rows = random.uniform(0.5, 0.8) + 0.04 * create_smooth_noise(60, 1, 3, 1)[0]
         draw_curve(alpha, size * np.column_stack([np.linspace(0.05, 0.95, 60), rows]), thickness)
-    return np.dstack([create_surface(random.choice(INK_COLORS) * random.uniform(0.5, 1.4), size), alpha])
+    ink = create_flat_image(random.choice(INK_COLORS) * random.uniform(0.5, 1.4), size)
+    pen_pressure = random.uniform(0.7, 1) + random.uniform(0, 0.12) * create_smooth_noise(size, size, 25, 25)
+    return np.dstack([255 - scale_brightness(255 - ink, pen_pressure), alpha])
 
 
 def draw_word(alpha: np.ndarray, center_row: float, width_fraction: float) -> None:
