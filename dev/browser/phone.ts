@@ -67,4 +67,6 @@ export function installPhoneFrame({ insetTop, insetBottom }: PreviewControls): v
     width: { get: () => frame.clientWidth },
     height: { get: () => frame.clientHeight },
   });
+  // Libraries read the dimensions at import, which caches the size of the browser's window.
+  window.visualViewport?.dispatchEvent(new Event('resize'));
 }

@@ -16,3 +16,13 @@ test('the preview stores a picked photo as the source of a draft', async ({ page
   const { width, height } = await decodeRgbaImage(await readStoredBytes(page, sourcePath));
   expect({ width, height }).toEqual({ width: 600, height: 400 });
 });
+
+test.describe('in a desktop window', () => {
+  test.use({ viewport: { width: 1280, height: 900 }, hasTouch: false, isMobile: false });
+
+  test('the app uses the font sizes of a phone', async ({ page }) => {
+    await openApp(page);
+
+    await expect(page.getByText('No drafts yet')).toHaveCSS('font-size', '24px');
+  });
+});
