@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated';
 
 import { DEFAULT_VIEWPORT, type CanvasView, type Viewport } from '@/core/geometry/viewport';
-import type { Gesture, InteractionContext } from '@/core/interaction/types';
+import type { Gesture, InteractionContext, Pointer } from '@/core/interaction/types';
 import { getCanvasView } from '@/core/interaction/view';
 import type { Stroke } from '@/core/stroke';
 
@@ -19,6 +19,8 @@ export interface CanvasState {
   viewport: SharedValue<Viewport>;
   view: DerivedValue<CanvasView>;
   gesture: SharedValue<Gesture | null>;
+  /** The stroke in progress and the pointer that paints it. */
+  brushInput: DerivedValue<{ stroke: Stroke; pointer: Pointer } | null>;
   /** Finished strokes that the JS thread has not received yet, oldest first. */
   releasedStrokes: SharedValue<readonly Stroke[]>;
   isComparing: SharedValue<boolean>;
@@ -33,11 +35,17 @@ export function useCanvasState(interactionContext: InteractionContext): CanvasSt
   const releasedStrokes = useSharedValue<readonly Stroke[]>([]);
   const isComparing = useSharedValue(false);
   const view = useDerivedValue(() => getCanvasView(liveDoc.get(), viewport.get(), context.get()));
+  const brushInput = useDerivedValue(() => {
+    const activeGesture = gesture.get();
+    return activeGesture?.action.kind === 'paint'
+      ? { stroke: activeGesture.action.stroke, pointer: activeGesture.pointers[0] }
+      : null;
+  });
 
   useEffect(() => context.set(interactionContext), [context, interactionContext]);
 
   return useMemo(
-    () => ({ context, viewport, view, gesture, releasedStrokes, isComparing }),
-    [context, viewport, view, gesture, releasedStrokes, isComparing],
+    () => ({ context, viewport, view, gesture, brushInput, releasedStrokes, isComparing }),
+    [context, viewport, view, gesture, brushInput, releasedStrokes, isComparing],
   );
 }

@@ -63,7 +63,7 @@ interface BrushOverlayProps {
 
 /** The brush cursor at its true size, and the ring of the loupe. */
 export function BrushOverlay({ canvasState, canvasSize }: BrushOverlayProps): ReactElement {
-  const { view, gesture, context } = canvasState;
+  const { view, brushInput, context } = canvasState;
   const { previewBrushSize } = useEditor();
   const center = getRectCenter(createRectFromSize(canvasSize));
   const ringProps = { cx: center.x, cy: center.y, r: LOUPE_RADIUS, fill: 'none' };
@@ -77,16 +77,12 @@ export function BrushOverlay({ canvasState, canvasSize }: BrushOverlayProps): Re
     createCircleData(center, Math.min(radius.get() * LOUPE_MAGNIFICATION, LOUPE_RADIUS)),
   );
 
-  const paintingPointer = useDerivedValue(() => {
-    const activeGesture = gesture.get();
-    return activeGesture?.action.kind === 'paint' ? activeGesture.pointers[0] : null;
-  });
   const cursorPosition = useDerivedValue(
-    () => paintingPointer.get() ?? (previewBrushSize.get() === null ? null : center),
+    () => brushInput.get()?.pointer ?? (previewBrushSize.get() === null ? null : center),
   );
   const loupePosition = useDerivedValue(() => {
-    const pointer = paintingPointer.get();
-    return pointer === null ? null : getLoupeCenter(pointer, canvasSize);
+    const pointer = brushInput.get()?.pointer;
+    return pointer === undefined ? null : getLoupeCenter(pointer, canvasSize);
   });
 
   return (

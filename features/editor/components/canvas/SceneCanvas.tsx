@@ -22,20 +22,13 @@ export const SceneCanvas = memo(function SceneCanvas({
   const { skia } = useServices();
   const { previewImages } = useEditor();
   const resources = useEditorState((state) => state.preview.resources);
-  const { context, view, gesture, releasedStrokes, isComparing } = canvasState;
+  const { context, view, brushInput, releasedStrokes, isComparing } = canvasState;
   const pixelRatio = PixelRatio.get();
 
   const originalOpacity = useDerivedValue(() => {
     const { mode, brush } = context.get();
     if (isComparing.get()) return 1;
     return mode === 'brush' && brush.mode === 'restore' ? REMOVED_AREA_OPACITY : 0;
-  });
-
-  const brushInput = useDerivedValue(() => {
-    const activeGesture = gesture.get();
-    return activeGesture?.action.kind === 'paint'
-      ? { stroke: activeGesture.action.stroke, pointer: activeGesture.pointers[0] }
-      : null;
   });
 
   const picture = useDerivedValue(() =>
