@@ -71,14 +71,16 @@ def sample_crop(photo: np.ndarray, size: int, fraction: float) -> np.ndarray:
     return resize_image(photo[top : top + crop_height, left : left + crop_width], size, size)
 
 
+def sample_file_crop(paths: list[Path], size: int, max_fraction: float = 1) -> np.ndarray:
+    return sample_crop(read_image(random.choice(paths)), size, max_fraction * random.uniform(0.4, 1))
+
+
 class BackgroundSampler:
     def __init__(self, data_directory: Path) -> None:
         self.room_paths = list_training_files(data_directory / "rooms", "*.jpg")
+        self.scene_paths = list_training_files(data_directory / "scenes", "*.jpg")
+        self.texture_paths = list_training_files(data_directory / "textures", "*.jpg")
         self.mask_paths = list_training_files(data_directory / "duts")
-
-    def sample_room(self, size: int, max_crop_fraction: float = 1) -> np.ndarray:
-        photo = read_image(random.choice(self.room_paths))
-        return sample_crop(photo, size, max_crop_fraction * random.uniform(0.3, 1))
 
     def sample_photo_margin(self, size: int) -> np.ndarray:
         """Return the widest strip of a labelled photo that lies outside its subject's bounding box."""
@@ -88,13 +90,14 @@ class BackgroundSampler:
         margins = [photo[:top], photo[top + height :], photo[:, :left], photo[:, left + width :]]
         margin = max(margins, key=lambda strip: min(strip.shape[:2]))
         if min(margin.shape[:2]) < MIN_MARGIN_SIZE:
-            return self.sample_room(size)
+            return sample_file_crop(self.scene_paths, size)
         row_padding, column_padding = (max(margin.shape) - length for length in margin.shape[:2])
         square = cv2.copyMakeBorder(margin, 0, row_padding // 2, 0, column_padding // 2, cv2.BORDER_REFLECT)
         return resize_image(square, size, size)
 
     def sample_photo(self, size: int) -> np.ndarray:
-        photo = self.sample_room(size) if random.random() < 0.45 else self.sample_photo_margin(size)
+        [paths] = random.choices([self.room_paths, self.scene_paths, self.texture_paths], [0.45, 0.4, 0.15])
+        photo = sample_file_crop(paths, size) if random.random() < 0.7 else self.sample_photo_margin(size)
         return blur_image(photo, size * sample_log_uniform(0.004, 0.04)) if random.random() < 0.3 else photo
 
     def sample_background(self, size: int, subject_color: np.ndarray, photo_probability: float) -> np.ndarray:
@@ -115,7 +118,9 @@ class BackgroundSampler:
     def sample_empty_scene(self, size: int) -> np.ndarray:
         """Return a bare wall, table, floor or sheet of paper."""
         if random.random() < 0.4:
-            return self.sample_room(size, max_crop_fraction=0.16)
+            return sample_file_crop(self.room_paths, size, max_fraction=0.16)
+        if random.random() < 0.15:
+            return sample_file_crop(self.texture_paths, size, max_fraction=0.6)
         if random.random() < 0.25:
             return sample_crop(self.sample_photo_margin(size), size, random.uniform(0.3, 0.7))
         surface = create_surface(random.choice([WOOD_COLOR * random.uniform(0.4, 1.4), sample_color()]), size)

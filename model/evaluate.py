@@ -23,7 +23,7 @@ MAX_LONG_EDGE = 1024
 # The model trains on this source's other photos, so the `unseen` group excludes it.
 SEEN_SOURCE = "duts-te"
 # The sources whose masks label every pixel.
-VALIDATION_SOURCES = ("duts", "eg1800", "ccp")
+VALIDATION_SOURCES = ("duts", "msra", "hku", "aim", "eg1800", "ccp")
 
 
 @dataclass(frozen=True)

@@ -7,8 +7,8 @@ import string
 import cv2
 import numpy as np
 
-from augmentation import blur_image, create_smooth_noise, sample_log_uniform, scale_brightness
-from backgrounds import create_flat_image
+from augmentation import blend_matte, blur_image, create_smooth_noise, sample_log_uniform, scale_brightness
+from backgrounds import create_flat_image, create_surface, sample_color
 
 # Fractional bits of the coordinates passed to OpenCV's drawing functions.
 SUBPIXEL_BITS = 4
@@ -121,6 +121,19 @@ def add_thin_parts(matte: np.ndarray) -> np.ndarray:
     color = np.array(cv2.mean(matte, cv2.extractChannel(matte, 3))[:3]) * random.uniform(0.5, 1.2)
     parts = scale_brightness(create_flat_image(color, size), 1 + 0.2 * create_smooth_noise(size, size, 14, 14))
     return merge_behind(matte, parts, parts_alpha)
+
+
+def add_rimmed_panels(matte: np.ndarray) -> np.ndarray:
+    """Paint plain areas inside the subject, such as a lens, a screen or a label. They are not holes."""
+    size = len(matte)
+    left, top, width, height = cv2.boundingRect(matte[..., 3])
+    rim_width = max(2, round(max(width, height) * random.uniform(0.015, 0.08)))
+    interior = cv2.erode(matte[..., 3], np.ones((2 * rim_width, 2 * rim_width), np.uint8))
+    center = np.random.uniform((left, top), (left + width, top + height))
+    outline = sample_outline(center, max(width, height) * random.uniform(0.25, 0.9)).astype(np.int32)
+    panel_alpha = cv2.min(cv2.fillPoly(np.zeros_like(interior), [outline], 255, cv2.LINE_AA), interior)
+    color = blend_matte(cv2.merge([create_surface(sample_color(), size), panel_alpha]), matte[..., :3].copy())
+    return cv2.merge([color, matte[..., 3]])
 
 
 def sample_hair_strands(roots: np.ndarray, angles: np.ndarray, lengths: np.ndarray) -> np.ndarray:
