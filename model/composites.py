@@ -23,7 +23,7 @@ from synthetic_mattes import add_rimmed_panels, add_thin_parts, create_logo_matt
 GROUP_PROBABILITY = 0.25
 THIN_PARTS_PROBABILITY = 0.15
 PANEL_PROBABILITY = 0.15
-LETTERING_PROBABILITY = 0.06
+LETTERING_PROBABILITY = 0.1
 DISTRACTOR_PROBABILITY = 0.2
 
 
@@ -95,7 +95,7 @@ def draw_lighting_effects(background: np.ndarray, matte: np.ndarray) -> np.ndarr
 
 def draw_lettering(background: np.ndarray) -> np.ndarray:
     size = len(background)
-    lettering = place_matte(create_logo_matte(size), size, random.uniform(0.2, 0.7), 0.3, random.gauss(0, 8))
+    lettering = place_matte(create_logo_matte(size), size, random.uniform(0.25, 1), 0.25, random.gauss(0, 8))
     return blend_matte(lettering, background)
 
 
@@ -104,25 +104,24 @@ class CompositeSampler:
         self.backgrounds = BackgroundSampler(data_directory)
         self.distractor_paths = list_training_files(data_directory / "products")
 
-    def draw_distractor(self, background: np.ndarray, min_blur_fraction: float) -> np.ndarray:
-        """Draw an off-center object that belongs to the background."""
-        size = len(background)
+    def sample_distractor(self, size: int) -> np.ndarray:
+        """Return the matte of an off-center object that is labelled as background."""
         matte = read_matte(random.choice(self.distractor_paths))
-        matte = place_matte(matte, size, random.uniform(0.2, 0.6), 0.35, random.gauss(0, 10))
-        blur_radius = size * sample_log_uniform(min_blur_fraction, 0.035)
-        return blur_image(blend_matte(relight_matte(matte), background), blur_radius)
+        return relight_matte(place_matte(matte, size, random.uniform(0.2, 0.6), 0.3, random.gauss(0, 10)))
 
     def composite_mattes(
-        self, mattes: list[np.ndarray], photo_probability: float, is_person: bool = False
+        self, mattes: list[np.ndarray], photo_probability: float, is_animate: bool = False
     ) -> tuple[np.ndarray, np.ndarray]:
         """Return the image and alpha of square `mattes` over one random background."""
+        size = len(mattes[0])
         subject_color = np.array(cv2.mean(mattes[0], cv2.extractChannel(mattes[0], 3))[:3])
-        image = self.backgrounds.sample_background(len(mattes[0]), subject_color, photo_probability)
+        image = self.backgrounds.sample_background(size, subject_color, photo_probability)
         if random.random() < LETTERING_PROBABILITY:
             image = draw_lettering(image)
         if random.random() < DISTRACTOR_PROBABILITY:
-            # A sharp object is background behind a person, but a second subject beside a product.
-            image = self.draw_distractor(image, min_blur_fraction=0.001 if is_person else 0.012)
+            # A sharp object is background behind a person or an animal, but a second subject beside a product.
+            blur_radius = size * sample_log_uniform(0.001 if is_animate else 0.012, 0.035)
+            image = blur_image(blend_matte(self.sample_distractor(size), image), blur_radius)
         for matte in mattes:
             image = blend_matte(matte, draw_lighting_effects(image, matte))
         return image, np.max([matte[..., 3] for matte in mattes], axis=0)
