@@ -16,11 +16,14 @@ CROP_VIEW_SIZES = (320, 384)
 COARSE_SIZE = 192
 CROP_LOGIT_WEIGHT = 0.65
 # Above 1, so that the refiner resolves edges and leaves uncertain regions to the segmenter.
-LOGIT_GAIN = 2.0
+LOGIT_GAIN = 1.6
 CROP_THRESHOLD = 0.5
 # Fractions of the geometric mean of the bounding box's sides, and of the photo's sides.
 CROP_MARGIN_FRACTION = 0.12
 MIN_CROP_MARGIN_FRACTION = 0.02
+# A crop whose sides have a smaller geometric mean is upscaled toward the size that the refiner trains on.
+MIN_REFINER_SIZE = 560
+MAX_REFINER_SCALE = 2
 
 
 def find_extent(is_subject: Tensor) -> Tensor:
@@ -44,6 +47,15 @@ def find_crop_box(logits: Tensor, height: int, width: int) -> tuple[int, int, in
         torch._check(crop_length >= 1)
         torch._check(offset + crop_length <= photo_length)
     return top, left, crop_height, crop_width
+
+
+def compute_refiner_size(height: int, width: int) -> tuple[int, int]:
+    crop_size = torch.stack([torch.scalar_tensor(height), torch.scalar_tensor(width)])
+    scale = (MIN_REFINER_SIZE / crop_size.prod(0).sqrt()).clamp(1, MAX_REFINER_SCALE)
+    scaled_height, scaled_width = (scale * crop_size).round().long().tolist()
+    torch._check(scaled_height >= 1)
+    torch._check(scaled_width >= 1)
+    return scaled_height, scaled_width
 
 
 def compute_padded_length(length: int) -> int:
@@ -91,6 +103,7 @@ class CutoutModel(nn.Module):
         context_logits = resize_tensor(context_logits, COARSE_SIZE, COARSE_SIZE)
         logits = torch.lerp(context_logits, self.predict_logits(crop, CROP_VIEW_SIZES), CROP_LOGIT_WEIGHT)
         coarse_alpha = (LOGIT_GAIN * logits).sigmoid() * find_confident_components(logits)
-        crop_alpha = self.refine_alpha(crop, coarse_alpha)
+        scaled_crop = resize_tensor(crop, *compute_refiner_size(crop_height, crop_width))
+        crop_alpha = resize_tensor(self.refine_alpha(scaled_crop, coarse_alpha), crop_height, crop_width)
         alpha = functional.pad(crop_alpha, (left, width - left - crop_width, top, height - top - crop_height))
         return (alpha[0, 0] * 255 + 0.5).to(torch.uint8)
