@@ -18,11 +18,17 @@ interface CreditGroup {
 /** Lists the same data sets as `assets/model/NOTICE.md`. */
 export const TRAINING_DATA_CREDITS: readonly Credit[] = [
   { name: 'DUTS', notice: 'Wang et al.' },
+  { name: 'MSRA10K', notice: 'Cheng et al.' },
+  { name: 'HKU-IS', notice: 'Li and Yu' },
+  { name: 'AIM-500', notice: 'Li, Zhang and Tao' },
+  { name: 'Deep Automatic Portrait Matting', notice: 'Shen et al.' },
   { name: 'EG1800 portraits', notice: 'Shen et al.' },
   { name: 'Clothing Co-Parsing', notice: 'Yang et al.' },
   { name: 'Oxford-IIIT Pet', notice: 'Parkhi et al.' },
   { name: 'PASCAL VOC 2012', notice: 'Everingham et al.' },
   { name: 'Houses', notice: 'Ahmed and Moustafa' },
+  { name: 'Scenes (by their file names, INRIA Holidays)', notice: 'Jégou et al.' },
+  { name: 'Describable Textures', notice: 'Cimpoi et al.' },
   { name: 'Objects on white (by their file names, BOSS)', notice: 'Brodeur et al.' },
   { name: 'Catalogue photos', notice: 'Myntra' },
   { name: 'Device photos', notice: 'Their manufacturers; collected by Zigbee2MQTT' },
