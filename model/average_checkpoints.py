@@ -11,7 +11,7 @@ def main() -> None:
     parser.add_argument("initial_path", type=Path)
     parser.add_argument("fine_tuned_path", type=Path)
     parser.add_argument("output_path", type=Path)
-    parser.add_argument("--fine-tuned-weight", type=float, default=0.7)
+    parser.add_argument("--fine-tuned-weight", type=float, default=0.8)
     args = parser.parse_args()
     initial_state = load_file(args.initial_path)
     state = {

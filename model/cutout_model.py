@@ -16,7 +16,7 @@ CROP_VIEW_SIZES = (320, 384)
 COARSE_SIZE = 192
 CROP_LOGIT_WEIGHT = 0.65
 # Above 1, so that the refiner resolves edges and leaves uncertain regions to the segmenter.
-LOGIT_GAIN = 1.6
+LOGIT_GAIN = 2.0
 CROP_THRESHOLD = 0.5
 # Fractions of the geometric mean of the bounding box's sides, and of the photo's sides.
 CROP_MARGIN_FRACTION = 0.12
