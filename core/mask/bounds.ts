@@ -7,7 +7,7 @@ import { getTileIndices, getTileRect, TILE_SIZE } from './tiles';
 import type { MaskTile, PartialMask } from './types';
 
 /** A cutout pixel with less alpha is haze, which the bounds ignore. */
-const MIN_VISIBLE_ALPHA = 8;
+const MIN_VISIBLE_ALPHA = 32;
 
 interface CutoutTile {
   rect: Rect;
