@@ -13,6 +13,7 @@ from backgrounds import create_flat_image, create_surface, sample_color
 # Fractional bits of the coordinates passed to OpenCV's drawing functions.
 SUBPIXEL_BITS = 4
 HAIR_POINT_COUNT = 10
+HAIR_HEIGHT_FRACTION = 0.55
 FONTS = (cv2.FONT_HERSHEY_SIMPLEX, cv2.FONT_HERSHEY_TRIPLEX, cv2.FONT_HERSHEY_SCRIPT_COMPLEX)
 INK_COLORS = np.array([(20, 20, 25), (60, 60, 65), (25, 40, 140), (40, 70, 170), (150, 30, 35)])
 
@@ -29,6 +30,10 @@ def sample_outline(center: np.ndarray, radius: float) -> np.ndarray:
     return center + radius * np.random.uniform(0.6, 1, 2) * np.column_stack([np.cos(angles), np.sin(angles)])
 
 
+def normalize_points(points: np.ndarray) -> np.ndarray:
+    return np.asarray((points - points.min(0)) / np.ptp(points, axis=0))
+
+
 def sample_cursive_word(letter_count: int) -> np.ndarray:
     """Return a looping pen path, normalized to the unit square."""
     point_count = 32 * letter_count
@@ -37,15 +42,13 @@ def sample_cursive_word(letter_count: int) -> np.ndarray:
     angles = 2 * math.pi * position + phase
     rows = np.exp(0.6 * height) * np.sin(angles) + 0.4 * baseline
     columns = position + (0.45 + 0.25 * width) * np.cos(angles) - random.uniform(0, 0.4) * rows
-    points = np.column_stack([columns, rows])
-    return np.asarray((points - points.min(0)) / np.ptp(points, axis=0))
+    return normalize_points(np.column_stack([columns, rows]))
 
 
 def sample_flourish(turn_count: int) -> np.ndarray:
     """Return a pen path that crosses itself at random, normalized to the unit square."""
     points = np.column_stack([create_smooth_noise(32 * turn_count, 1, turn_count, 1)[0] for _ in range(2)])
-    smooth_points = cv2.blur(points, (1, 31))
-    return np.asarray((smooth_points - smooth_points.min(0)) / np.ptp(smooth_points, axis=0))
+    return normalize_points(cv2.blur(points, (1, 31)))
 
 
 def create_signature_matte(size: int) -> np.ndarray:
@@ -146,13 +149,13 @@ def sample_hair_strands(roots: np.ndarray, angles: np.ndarray, lengths: np.ndarr
     return np.asarray(roots[:, None] + steps.cumsum(1) - steps)
 
 
-def add_hair(matte: np.ndarray, height_fraction: float) -> np.ndarray:
-    """Grow translucent tufts from the outline, in the top `height_fraction` of the subject."""
+def add_hair(matte: np.ndarray) -> np.ndarray:
+    """Grow translucent tufts from the outline, in the top HAIR_HEIGHT_FRACTION of a portrait."""
     size = len(matte)
     interior = cv2.erode((matte[..., 3] > 200).astype(np.uint8), np.ones((11, 11), np.uint8))
     _, top, _, height = cv2.boundingRect(interior)
     outline = interior != cv2.erode(interior, np.ones((3, 3), np.uint8))
-    rows, columns = np.nonzero(outline[: top + round(height_fraction * height)])
+    rows, columns = np.nonzero(outline[: top + round(HAIR_HEIGHT_FRACTION * height)])
     if len(rows) == 0:
         return matte
     indices = np.random.randint(len(rows), size=1 + round(min(len(rows), 1500) * sample_log_uniform(0.3, 4)))
